@@ -1,0 +1,10 @@
+export { AdaptersContext, useAdapters } from './AdaptersContext';
+export type * from './adapters.types';
+export type * from './camera.types';
+export type * from './location.types';
+export type * from './map.types';
+export type * from './notification.types';
+export type * from './permission.types';
+export type * from './photo.types';
+export type * from './subscription.types';
+export type * from './system.types';
