@@ -1,0 +1,15 @@
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { fontFamilies } from './tokens';
+
+export const fontAssets = {
+  [fontFamilies.normal]: PlusJakartaSans_400Regular,
+  [fontFamilies.medium]: PlusJakartaSans_500Medium,
+  [fontFamilies.bold]: PlusJakartaSans_700Bold,
+  [fontFamilies.extrabold]: PlusJakartaSans_800ExtraBold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,3 @@
+export * from './tokens';
+export { createMapStyle } from './map-style';
+export { useTheme } from './useTheme';
