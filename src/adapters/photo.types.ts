@@ -20,6 +20,8 @@ export interface PhotoFilesAdapter {
   /** The current URI of a stored photo, for display. */
   getPhotoUri(fileName: string): string;
   hasPhoto(fileName: string): Promise<boolean>;
+  /** The file names of all stored photos. */
+  listPhotos(): Promise<string[]>;
   /** Appends a stored photo to `form` as an `image/jpeg` part. */
   appendPhotoPart(form: FormData, fieldName: string, fileName: string): Promise<void>;
   /** Does nothing when the file is absent. */

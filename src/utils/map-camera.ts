@@ -1,0 +1,27 @@
+import type { MapCamera } from '@/adapters';
+import type { Coordinate } from '@/types/geo.types';
+import { normalizeCoordinate, normalizeLongitude } from './geo';
+
+/** The world's width in points at zoom level 0. */
+const WORLD_SIZE_POINTS = 256;
+const MAX_FIT_ZOOM = 16;
+
+/** The camera that shows every coordinate inside an area of `size` points. */
+export function calculateFittingCamera(
+  [first, ...others]: [Coordinate, ...Coordinate[]],
+  size: { width: number; height: number },
+): MapCamera {
+  const latitudes = [first.lat, ...others.map(({ lat }) => lat)];
+  // Offsets from the first coordinate stay continuous across the antimeridian.
+  const longitudeOffsets = [0, ...others.map(({ lng }) => normalizeLongitude(lng - first.lng))];
+  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
+  const [west, east] = [Math.min(...longitudeOffsets), Math.max(...longitudeOffsets)];
+  const center = normalizeCoordinate({
+    lat: (south + north) / 2,
+    lng: first.lng + (west + east) / 2,
+  });
+  const projectedHeight = (north - south) / Math.cos((center.lat * Math.PI) / 180);
+  const degreesPerPoint = Math.max((east - west) / size.width, projectedHeight / size.height);
+  const zoom = Math.log2(360 / (WORLD_SIZE_POINTS * degreesPerPoint));
+  return { center, zoom: Math.min(MAX_FIT_ZOOM, zoom) };
+}
