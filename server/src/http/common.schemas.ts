@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { PROBLEM_STATUS_BY_CODE, type ProblemCode } from './problem.js';
+
+export const MAX_PHOTO_COUNT = 3;
+
+const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
+const DECIMAL_NUMBER = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
+
+/** A string that PostgreSQL can store unchanged. */
+export const storableStringSchema = z
+  .string()
+  .refine(
+    (value) => !NUL_OR_LONE_SURROGATE.test(value),
+    'must not contain NUL or a lone surrogate',
+  );
+
+/** Trimmed, NFC-normalized text whose length is counted in code points. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  return storableStringSchema
+    .trim()
+    .normalize('NFC')
+    .refine((value) => {
+      const codePointCount = Array.from(value).length;
+      return codePointCount >= minLength && codePointCount <= maxLength;
+    }, `length must be between ${minLength} and ${maxLength} code points`)
+    .meta({ minLength, maxLength });
+}
+
+/** A number in a query string. Unlike `z.coerce.number()`, it refuses the empty string. */
+export function createQueryNumberSchema(min: number, max: number) {
+  return z
+    .preprocess(
+      (value) => (typeof value === 'string' && DECIMAL_NUMBER.test(value) ? Number(value) : value),
+      z.number().min(min).max(max),
+    )
+    .nonoptional()
+    .meta({ type: 'number', minimum: min, maximum: max });
+}
+
+export function createListSchema<TItem extends z.ZodType>(itemSchema: TItem) {
+  return z.object({ items: z.array(itemSchema), next_cursor: z.string().nullable() });
+}
+
+/** Lowercased, so that it compares equal to the ids that PostgreSQL returns. */
+export const uuidSchema = z.guid().toLowerCase();
+export const timestampSchema = z.iso.datetime();
+export const countSchema = z.int().min(0);
+export const idParamsSchema = z.object({ id: uuidSchema });
+export const cursorQuerySchema = z.object({ cursor: z.string().max(200).optional() });
+
+export const positionShape = {
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+};
+
+export const positionQueryShape = {
+  lat: createQueryNumberSchema(-90, 90),
+  lng: createQueryNumberSchema(-180, 180),
+};
+
+export const languageSchema = z.enum(['en', 'es', 'tr']).meta({ id: 'Language' });
+export const needSchema = z.enum(['health', 'food_water', 'adoption']).meta({ id: 'Need' });
+
+/** All that one user may learn about another. */
+export const publicUserSchema = z
+  .object({ id: uuidSchema, first_name: z.string() })
+  .meta({ id: 'PublicUser' });
+
+export const problemSchema = z
+  .object({
+    type: z.string(),
+    title: z.string(),
+    status: z.int(),
+    code: z
+      .enum(Object.keys(PROBLEM_STATUS_BY_CODE) as [ProblemCode, ...ProblemCode[]])
+      .meta({ id: 'ProblemCode' }),
+    detail: z.string(),
+    errors: z.record(z.string(), z.array(z.string())).optional(),
+  })
+  .meta({ id: 'Problem' });
+
+export type Language = z.infer<typeof languageSchema>;
+export type Need = z.infer<typeof needSchema>;
+export type PublicUser = z.infer<typeof publicUserSchema>;
