@@ -6,8 +6,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       kind text NOT NULL CHECK (kind IN ('vet', 'shelter')),
       name text NOT NULL CHECK (name <> ''),
-      lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-      lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+      lat latitude NOT NULL,
+      lng longitude NOT NULL,
       location geography(Point, 4326) NOT NULL
         GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography) STORED,
       phone text,
@@ -17,14 +17,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       osm_id text UNIQUE,
       is_bundled boolean NOT NULL DEFAULT false
     );
-    CREATE INDEX places_location_index ON places USING gist (location);
+    CREATE INDEX places_vet_location_index ON places USING gist (location) WHERE kind = 'vet';
+    CREATE INDEX places_shelter_location_index ON places USING gist (location)
+      WHERE kind = 'shelter';
 
     CREATE TABLE hotlines (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       name text NOT NULL CHECK (name <> ''),
       phone text NOT NULL CHECK (phone <> ''),
-      lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-      lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+      lat latitude NOT NULL,
+      lng longitude NOT NULL,
       radius_meters integer NOT NULL CHECK (radius_meters > 0),
       -- ST_DWithin cannot use an index when the distance varies by row, so lookups filter by this
       -- range first. One degree of latitude exceeds 111000 m, so the range contains the circle.
@@ -44,8 +46,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       search_words tsvector NOT NULL,
       country_code text NOT NULL,
       population integer NOT NULL,
-      lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-      lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+      lat latitude NOT NULL,
+      lng longitude NOT NULL,
       location geography(Point, 4326) NOT NULL
         GENERATED ALWAYS AS (ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography) STORED
     );
