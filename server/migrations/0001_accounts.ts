@@ -22,15 +22,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX users_moderators ON users (id) WHERE role = 'moderator';
 
-    CREATE TABLE refresh_tokens (
-      token_hash text PRIMARY KEY,
+    -- The previous refresh token stays valid until the current one is used.
+    CREATE TABLE sessions (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      session_id uuid NOT NULL,
-      predecessor_hash text,
+      token_hash text NOT NULL UNIQUE,
+      previous_token_hash text UNIQUE,
       expires_at timestamptz NOT NULL
     );
-    CREATE INDEX ON refresh_tokens (user_id);
-    CREATE INDEX ON refresh_tokens (session_id);
+    CREATE INDEX ON sessions (user_id);
+    CREATE INDEX ON sessions (expires_at);
 
     CREATE TABLE password_reset_codes (
       user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
@@ -39,9 +40,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       expires_at timestamptz NOT NULL
     );
 
+    -- Fixed-window counters. key is an HMAC of the limit's name and its subject.
+    CREATE TABLE rate_limits (
+      key text PRIMARY KEY,
+      count integer NOT NULL,
+      expires_at timestamptz NOT NULL
+    );
+
     CREATE TABLE devices (
       id uuid PRIMARY KEY,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      session_id uuid REFERENCES sessions ON DELETE CASCADE,
       push_token text NOT NULL UNIQUE,
       last_lat latitude,
       last_lng longitude,
@@ -56,6 +65,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CHECK (alerts_on OR last_lat IS NULL)
     );
     CREATE INDEX ON devices (user_id);
+    CREATE INDEX ON devices (session_id);
     CREATE INDEX devices_alert_position ON devices
       USING gist (geography(ST_MakePoint(last_lng, last_lat))) WHERE alerts_on;
 

@@ -27,6 +27,10 @@ export const putDeviceOperation = defineOperation({
       alert_need_types: z.array(needSchema).max(3).default(needSchema.options),
       language: languageSchema.default('en'),
     })
+    .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {
+      path: ['lat'],
+      error: 'lat and lng must be given together',
+    })
     .meta({ id: 'PutDeviceRequest' }),
   responses: { 200: z.object({ id: uuidSchema, alerts_on: z.boolean() }).meta({ id: 'Device' }) },
 });

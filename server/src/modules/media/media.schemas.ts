@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { MAX_PHOTO_COUNT, uuidSchema } from '../../http/common.schemas.js';
+import { createQueryNumberSchema, MAX_PHOTO_COUNT, uuidSchema } from '../../http/common.schemas.js';
 import { defineOperation } from '../../http/operation.js';
+import { PHOTO_VARIANTS } from './media-files.js';
 
 const storageKeySchema = z.string().regex(/^[\w.-]{1,100}$/);
 
@@ -31,6 +32,21 @@ export const uploadPhotoOperation = defineOperation({
   bodyContentType: 'multipart/form-data',
   body: z.object({ photo: z.unknown().meta({ type: 'string', format: 'binary' }) }),
   responses: { 201: z.object({ storage_key: z.string() }) },
+});
+
+export const getPhotoFileOperation = defineOperation({
+  operationId: 'getPhotoFile',
+  method: 'get',
+  path: '/media/{storage_key}/{variant}',
+  summary: 'Download a photo through a signed URL',
+  access: 'public',
+  params: z.object({ storage_key: storageKeySchema, variant: z.enum(PHOTO_VARIANTS) }),
+  query: z.object({
+    expires: createQueryNumberSchema(0, Number.MAX_SAFE_INTEGER),
+    signature: z.string().max(100),
+  }),
+  responseContentType: 'image/jpeg',
+  responses: { 200: z.unknown().meta({ type: 'string', format: 'binary' }) },
 });
 
 export type Photo = z.infer<typeof photoSchema>;
