@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Text } from '@/components/ui';
+import { useInbox } from '@/hooks/useInbox';
+
+const MAX_BADGE_COUNT = 9;
+
+export function NotificationBell() {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const unreadCount = useInbox().data?.pages[0]?.unread_count ?? 0;
+
+  return (
+    <View>
+      <IconButton
+        variant="floating"
+        icon="notifications-outline"
+        label={unreadCount > 0 ? t('bell.unreadLabel', { count: unreadCount }) : t('bell.label')}
+        onPress={() => navigation.navigate('Inbox')}
+      />
+      {unreadCount > 0 && (
+        <View
+          aria-hidden
+          style={{ pointerEvents: 'none' }}
+          className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-emergency px-1"
+        >
+          <Text variant="tag" tone="white">
+            {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useAdapters } from '@/adapters';
+import { startDeviceSync } from '@/services/device-sync';
+import { startNotificationDelivery } from '@/services/notification.service';
+import { startOutboxScheduler } from '@/services/outbox-scheduler';
+import { logUnexpectedError } from '@/utils/logger';
+import { useCachedHotline } from './useCachedHotline';
+import { useMe } from './useMe';
+import { useOpenNotification } from './useOpenNotification';
+
+function useNotificationTaps(): void {
+  const { notifications } = useAdapters();
+  const openNotification = useOpenNotification();
+  useEffect(() => {
+    openNotification(notifications.consumeLaunchTap());
+    return notifications.onTap(openNotification);
+  }, [notifications, openNotification]);
+}
+
+/** Runs the work that needs a signed-in user. Mount it once, after the navigator is ready. */
+export function useSignedInServices(): void {
+  const { backgroundTask } = useAdapters();
+  useEffect(() => startOutboxScheduler(), []);
+  useEffect(() => startDeviceSync(), []);
+  useEffect(() => startNotificationDelivery(), []);
+  useEffect(() => {
+    backgroundTask.scheduleTask().catch(logUnexpectedError);
+  }, [backgroundTask]);
+  useNotificationTaps();
+  // Both are loaded while online, so that they are stored before the connection is lost.
+  useMe();
+  useCachedHotline();
+}
