@@ -118,7 +118,6 @@ export const gradients = {
 export const shadows = {
   subtle: '0px 1px 3px rgba(17, 24, 39, 0.12)',
   floating: '0px 2px 10px rgba(17, 24, 39, 0.14)',
-  raised: '0px 6px 14px rgba(4, 120, 87, 0.3)',
 };
 
 export const fontFamilies = {

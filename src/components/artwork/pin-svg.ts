@@ -1,0 +1,46 @@
+import { lightTheme, WHITE } from '@/theme/tokens';
+
+import { drawGlyph, wrapInSvg, type GlyphName } from './glyphs';
+
+export const PIN_GLYPHS = {
+  emergency: 'exclamation',
+  health: 'medicalKit',
+  food_water: 'bowl',
+  adoption: 'house',
+  lost_pet: 'paw',
+  helped: 'tick',
+} satisfies Record<string, GlyphName>;
+
+export type PinVariant = keyof typeof PIN_GLYPHS;
+
+/** Every pin is drawn on the same square canvas, with its tip at the same point. */
+export const PIN_CANVAS = { size: 72, tipX: 36, tipY: 60 };
+
+const TIP_HEIGHT = 6;
+
+export function drawPin(variant: PinVariant): string {
+  const { size, tipX, tipY } = PIN_CANVAS;
+  const isEmergency = variant === 'emergency';
+  const radius = isEmergency ? 21 : 17;
+  const centerY = tipY - TIP_HEIGHT - radius;
+  const center = `cx="${tipX}" cy="${centerY}"`;
+  const { fill } = lightTheme.tones[variant];
+
+  const halo = isEmergency ? `<circle ${center} r="32" fill="${fill}" opacity="0.22"/>` : '';
+  const silhouette = `<circle ${center} r="${radius}"/><path d="M${tipX} ${tipY}l-8 -9h16z"/>`;
+  const glyph = drawGlyph(PIN_GLYPHS[variant], {
+    centerX: tipX,
+    centerY,
+    size: radius,
+    color: WHITE,
+  });
+
+  return wrapInSvg(
+    size,
+    `${halo}
+    <g opacity="0.12" stroke="#000" stroke-width="1.5" transform="translate(0 1)">${silhouette}</g>
+    <g fill="${WHITE}">${silhouette}</g>
+    <circle ${center} r="${radius - 3}" fill="${fill}"/>
+    ${glyph}`,
+  );
+}

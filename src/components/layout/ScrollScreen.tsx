@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { mergeClassNames } from '@/utils/class-names';
+
+/** Above this share of the window's height, a header or footer scrolls with the content. */
+const MAX_PINNED_HEIGHT_RATIO = 0.3;
+/** Keeps the focused field's error line visible above the keyboard and the footer. */
+const FOCUSED_FIELD_MARGIN = 40;
+
+interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+  header?: ReactNode;
+  /** Usually a `BottomBar`. It rises with the keyboard. */
+  footer?: ReactNode;
+  /** Draws under the status bar and without padding, for a photo or artwork at the top. */
+  isFullBleed?: boolean;
+  contentClassName?: string;
+  children: ReactNode;
+}
+
+/** The layout of forms and detail screens: scrolling content that stays clear of the keyboard. */
+export function ScrollScreen({
+  header,
+  footer,
+  isFullBleed = false,
+  contentClassName,
+  children,
+  ...scrollViewProps
+}: ScrollScreenProps) {
+  const insets = useSafeAreaInsets();
+  const maxPinnedHeight = useWindowDimensions().height * MAX_PINNED_HEIGHT_RATIO;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isHeaderPinned = headerHeight <= maxPinnedHeight;
+  const isFooterPinned = footerHeight <= maxPinnedHeight;
+
+  const measuredHeader = (
+    <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+  );
+  const measuredFooter = (
+    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+  );
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: isFullBleed ? 0 : insets.top }}>
+      {isHeaderPinned && measuredHeader}
+      <KeyboardAwareScrollView
+        bottomOffset={(isFooterPinned ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
+        {...scrollViewProps}
+      >
+        {!isHeaderPinned && measuredHeader}
+        <View
+          className={mergeClassNames(
+            'grow',
+            !isFullBleed && 'gap-4 px-4 pb-6 pt-2',
+            contentClassName,
+          )}
+        >
+          {children}
+        </View>
+        {!isFooterPinned && measuredFooter}
+      </KeyboardAwareScrollView>
+      {isFooterPinned && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>{measuredFooter}</KeyboardStickyView>
+      )}
+    </View>
+  );
+}

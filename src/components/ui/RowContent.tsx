@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/types/icon.types';
+
+import { Icon } from './Icon';
+import { Text, type ContentTone } from './Text';
+
+export const ROW_CLASS_NAME =
+  'min-h-[52px] flex-row items-center gap-3 rounded-control px-3.5 py-2';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces `icon`, for an `Avatar` or `IconCircle`. */
+  leading?: ReactNode;
+  /** A tag or value after the title. It wraps below the title when both do not fit. */
+  trailing?: ReactNode;
+  tone?: ContentTone;
+}
+
+/** The part that `ListRow`, `SwitchRow` and `ChoiceRow` share. */
+export function RowContent({ title, subtitle, icon, leading, trailing, tone }: RowContentProps) {
+  return (
+    <>
+      {leading ?? (icon && <Icon name={icon} size={22} tone={tone} />)}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="max-w-full">
+          <Text tone={tone} className={leading ? 'font-bold' : 'font-medium'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+}

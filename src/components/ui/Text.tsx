@@ -1,0 +1,50 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { mergeClassNames } from '@/utils/class-names';
+
+// `shrink` lets text wrap inside a row instead of pushing its siblings off the screen.
+const getTextClassNames = cva('min-w-0 shrink', {
+  variants: {
+    variant: {
+      display: 'font-extrabold text-display tracking-[-0.8px]',
+      title: 'font-extrabold text-title tracking-[-0.6px]',
+      heading: 'font-bold text-heading tracking-[-0.2px]',
+      subheading: 'font-bold text-large',
+      large: 'font-normal text-large',
+      body: 'font-normal text-body',
+      strong: 'font-bold text-body',
+      caption: 'font-normal text-caption',
+      label: 'font-bold text-caption',
+      tag: 'font-bold text-tag',
+    },
+    tone: {
+      default: 'text-foreground',
+      muted: 'text-muted',
+      white: 'text-white',
+      primary: 'text-primary',
+      neutral: 'text-neutral',
+      warning: 'text-warning',
+      emergency: 'text-emergency',
+      health: 'text-health',
+      food_water: 'text-food-water',
+      adoption: 'text-adoption',
+      lost_pet: 'text-lost-pet',
+      helped: 'text-helped',
+    },
+  },
+  defaultVariants: { variant: 'body', tone: 'default' },
+});
+
+export type TextProps = NativeTextProps & VariantProps<typeof getTextClassNames>;
+
+export type ContentTone = NonNullable<TextProps['tone']>;
+
+export function Text({ variant, tone, className, ...props }: TextProps) {
+  return (
+    <NativeText
+      className={mergeClassNames(getTextClassNames({ variant, tone }), className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { create } from 'zustand';
+
+import type { IconName } from '@/types/icon.types';
+
+export interface ConfirmationOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  icon?: IconName;
+}
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+export interface ActionSheetOptions {
+  title: string;
+  actions: SheetAction[];
+}
+
+export interface SnackbarOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface OverlayState {
+  confirmation: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null;
+  actionSheet: ActionSheetOptions | null;
+  snackbar: (SnackbarOptions & { id: number }) | null;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({
+  confirmation: null,
+  actionSheet: null,
+  snackbar: null,
+}));
+
+/** Shows a dialog and resolves with whether the user confirmed. A newer request cancels it. */
+export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  resolveConfirmation(false);
+  return new Promise((resolve) => {
+    useOverlayStore.setState({ confirmation: { ...options, resolve } });
+  });
+}
+
+export function resolveConfirmation(isConfirmed: boolean): void {
+  useOverlayStore.getState().confirmation?.resolve(isConfirmed);
+  useOverlayStore.setState({ confirmation: null });
+}
+
+export function showActionSheet(options: ActionSheetOptions): void {
+  useOverlayStore.setState({ actionSheet: options });
+}
+
+export function hideActionSheet(): void {
+  useOverlayStore.setState({ actionSheet: null });
+}
+
+/** Shows and announces `message`, replacing the current snackbar. */
+export function showSnackbar(message: string, action?: SnackbarOptions['action']): void {
+  useOverlayStore.setState(({ snackbar }) => ({
+    snackbar: { message, action, id: (snackbar?.id ?? 0) + 1 },
+  }));
+}
+
+export function hideSnackbar(): void {
+  useOverlayStore.setState({ snackbar: null });
+}
