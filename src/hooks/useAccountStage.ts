@@ -1,0 +1,14 @@
+import { usePreferences } from '@/stores/preferences.store';
+import { useSessionStore } from '@/stores/session.store';
+
+export type AccountStage = 'signedOut' | 'suspended' | 'location' | 'notifications' | 'active';
+
+/** Returns the stage that decides which routes exist. */
+export function useAccountStage(): AccountStage {
+  const user = useSessionStore((state) => state.user);
+  const { onboardingStep } = usePreferences();
+  if (!user) return 'signedOut';
+  if (user.suspended) return 'suspended';
+  if (onboardingStep === 'done') return 'active';
+  return onboardingStep === 'notifications' ? 'notifications' : 'location';
+}
