@@ -7,6 +7,7 @@ import { logUnexpectedError } from '@/utils/logger';
 import { useCachedHotline } from './useCachedHotline';
 import { useMe } from './useMe';
 import { useOpenNotification } from './useOpenNotification';
+import { useOutboxSnackbars } from './useOutboxSnackbars';
 
 function useNotificationTaps(): void {
   const { notifications } = useAdapters();
@@ -27,6 +28,7 @@ export function useSignedInServices(): void {
     backgroundTask.scheduleTask().catch(logUnexpectedError);
   }, [backgroundTask]);
   useNotificationTaps();
+  useOutboxSnackbars();
   // Both are loaded while online, so that they are stored before the connection is lost.
   useMe();
   useCachedHotline();

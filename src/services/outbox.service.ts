@@ -6,7 +6,7 @@ import {
   setOutboxProgress,
   updateOutboxItem,
 } from '@/stores/outbox.store';
-import { toApiError, type ApiError } from '@/utils/api-error';
+import { hasErrorCode, toApiError, type ApiError } from '@/utils/api-error';
 import { calculateRetrySchedule, isRefusal } from '@/utils/outbox-rules';
 import { deliverOutboxItem } from './outbox-delivery';
 import { deletePhotos } from './photo.service';
@@ -24,7 +24,15 @@ interface Attempt {
   abortController: AbortController;
 }
 
+type OutcomeListener = (item: OutboxItem, outcome: SendOutcome) => void;
+
 const attemptsByClientUuid = new Map<string, Attempt>();
+const outcomeListeners = new Set<OutcomeListener>();
+
+export function subscribeToOutcomes(listener: OutcomeListener): () => void {
+  outcomeListeners.add(listener);
+  return () => void outcomeListeners.delete(listener);
+}
 
 async function deleteItem(item: OutboxItem): Promise<void> {
   await removeOutboxItem(item.clientUuid);
@@ -60,14 +68,15 @@ async function recordFailure(item: OutboxItem, error: ApiError): Promise<SendOut
 }
 
 async function runAttempt(item: OutboxItem, signal: AbortSignal): Promise<SendOutcome> {
-  try {
-    const { id } = await deliverOutboxItem(item, signal);
-    return completeItem(item, id);
-  } catch (cause) {
-    const error = toApiError(cause);
-    if (error.code === 'already_processed') return completeItem(item, null);
-    return recordFailure(item, error);
-  }
+  const outcome = await deliverOutboxItem(item, signal).then(
+    ({ id }) => completeItem(item, id),
+    (error: unknown) =>
+      hasErrorCode(error, 'already_processed')
+        ? completeItem(item, null)
+        : recordFailure(item, toApiError(error)),
+  );
+  outcomeListeners.forEach((listener) => listener(item, outcome));
+  return outcome;
 }
 
 /** Makes one attempt, whatever the backoff. A call during an attempt joins that attempt. */

@@ -11,11 +11,18 @@ import { requireUserId } from '@/stores/session.store';
 import { discardDraft, waitForPhotoImports } from './draft.service';
 import { sendOutboxItem, type SendOutcome } from './outbox.service';
 import { getServerTime } from './server-clock';
+import { getAdapters } from './service-adapters';
 
 /** How long a form waits for the first attempt, which then continues without it. */
 const SUBMIT_TIMEOUT_MS = 10_000;
 
 const submissionsByDraftKey = new Map<DraftKey, Promise<SendOutcome>>();
+const awaitedClientUuids = new Set<string>();
+
+/** True while a form waits for the item's first attempt, and will show its outcome. */
+export function isAwaitedByForm(item: OutboxItem): boolean {
+  return awaitedClientUuids.has(item.clientUuid);
+}
 
 export function getDraftKey(content: OutboxContent): DraftKey {
   return content.kind === 'sighting' ? `sighting:${content.payload.lost_pet_id}` : content.kind;
@@ -50,12 +57,13 @@ async function moveDraftToOutbox(key: DraftKey, content: OutboxContent): Promise
 export async function moveOutboxItemToDraft(item: OutboxItem): Promise<void> {
   const key = getDraftKey(item.content);
   const { lat, lng, ...values } = item.content.payload;
+  const storedNames = await getAdapters().photoFiles.listPhotos();
   if (getDraft(key)?.clientUuid !== item.clientUuid) await discardDraft(key);
   await updateDraft(key, {
     clientUuid: item.clientUuid,
     values,
     position: { lat, lng, isManual: true },
-    photoNames: item.photos.map((photo) => photo.name),
+    photoNames: item.photos.map((photo) => photo.name).filter((name) => storedNames.includes(name)),
     createdAt: item.createdAt,
   });
   await removeOutboxItem(item.clientUuid);
@@ -78,7 +86,10 @@ function waitForOutcome(attempt: Promise<SendOutcome>): Promise<SendOutcome> {
 
 async function runSubmission(key: DraftKey, content: OutboxContent): Promise<SendOutcome> {
   const item = await moveDraftToOutbox(key, content);
-  const outcome = await waitForOutcome(sendOutboxItem(item));
+  awaitedClientUuids.add(item.clientUuid);
+  const outcome = await waitForOutcome(sendOutboxItem(item)).finally(() => {
+    awaitedClientUuids.delete(item.clientUuid);
+  });
   if (outcome.status === 'refused') await moveOutboxItemToDraft(item);
   return outcome;
 }
