@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { MapAdapter } from '../../map.types';
+import { MapView } from './MapView';
+import { NumberMarker, PinMarker, TrailLine } from './markers';
+
+export function createMap(): MapAdapter {
+  // app.config.ts records which platforms were built with a key.
+  const isAvailable = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;
+  return { isAvailable, MapView, PinMarker, NumberMarker, TrailLine };
+}
