@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import type { NumberMarkerProps, PinMarkerProps } from '@/adapters';
+import { NumberBadge } from '@/adapters/native/map/NumberBadge';
+import { getPinZIndex, PIN_SIZE, PIN_TIP } from '@/adapters/native/map/pin-images';
+import { Pin } from '@/components/artwork/Pin';
+import { DomMarker } from './DomMarker';
+
+const TARGET_SIZE = 44;
+
+export function PinMarker({ variant, ...markerProps }: PinMarkerProps) {
+  const imageStyle = {
+    ...PIN_SIZE,
+    left: TARGET_SIZE / 2 - PIN_TIP.x,
+    top: TARGET_SIZE - PIN_TIP.y,
+  };
+  return (
+    <DomMarker
+      {...markerProps}
+      anchor="bottom"
+      zIndex={getPinZIndex(variant)}
+      testId={`marker-${variant}`}
+    >
+      <View style={{ width: TARGET_SIZE, height: TARGET_SIZE }}>
+        <View aria-hidden pointerEvents="none" style={imageStyle}>
+          <Pin variant={variant} size={PIN_SIZE.width} />
+        </View>
+      </View>
+    </DomMarker>
+  );
+}
+
+export function NumberMarker({ variant, value, ...markerProps }: NumberMarkerProps) {
+  return (
+    <DomMarker {...markerProps} zIndex={1} testId={`marker-${variant}`}>
+      <NumberBadge variant={variant} value={value} />
+    </DomMarker>
+  );
+}
