@@ -79,10 +79,11 @@ export function assertOverridesExist(headers: Iterable<string>, overrides: Colum
   }
 }
 
-/** Keeps line breaks, which can separate phone numbers. PostgreSQL rejects NUL in text. */
+/** Keeps line breaks, which can separate phone numbers. PostgreSQL rejects NUL and lone surrogates. */
 function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
     .replace(/[\0\u200B\uFEFF\p{Bidi_Control}]/gu, '')
+    .replace(/\p{Surrogate}/gu, '\uFFFD')
     .trim();
 }

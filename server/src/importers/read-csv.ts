@@ -45,7 +45,10 @@ export function readCsvRows<Field extends string>(
   assertOverridesExist(header.cells, overrides);
   assertUniqueColumns(header);
 
-  return parseRecords(text, { delimiter: header.delimiter }).flatMap((cells, rowIndex) => {
+  const records = parseRecords(text, { delimiter: header.delimiter });
+  assertQuotesClosed(records);
+
+  return records.flatMap((cells, rowIndex) => {
     if (rowIndex <= header.rowIndex || cells.every((cell) => cell.trim() === '')) return [];
     return [{ label: `row ${rowIndex + 1}`, readValues: () => readRowValues(cells, header) }];
   });
@@ -86,6 +89,13 @@ function assertUniqueColumns<Field extends string>({ cells, columns }: Header<Fi
   const headers = columns.map(({ index }) => normalizeHeader(cells[index] ?? ''));
   const duplicate = headers.find((header, index) => headers.indexOf(header) !== index);
   if (duplicate) throw new ImportError(`column "${duplicate}" appears twice; rename one of them`);
+}
+
+/** With relax_quotes, an unclosed quote keeps its opening mark and absorbs the next rows. */
+function assertQuotesClosed(records: readonly string[][]): void {
+  const rowIndex = records.findIndex((cells) => cells.some((cell) => /^"[^"]*[\r\n]/.test(cell)));
+  if (rowIndex >= 0)
+    throw new ImportError(`invalid CSV: row ${rowIndex + 1} has an unclosed quote`);
 }
 
 function readRowValues<Field extends string>(cells: string[], header: Header<Field>) {

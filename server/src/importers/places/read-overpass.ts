@@ -10,7 +10,7 @@ import {
 const pointSchema = z.object({ lat: z.number(), lon: z.number() });
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   id: z.number(),
   tags: propertiesSchema.optional(),
   lat: z.number().optional(),
