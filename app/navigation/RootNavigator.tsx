@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAccountStage } from '@/hooks/useAccountStage';
-import { useSignedInServices } from '@/hooks/useSignedInServices';
 import type { RootStackParamList } from '@/types/navigation.types';
 
 import { ForgotPasswordScreen } from '../auth/ForgotPasswordScreen';
@@ -38,77 +37,69 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function SignedInServices() {
-  useSignedInServices();
-  return null;
-}
-
 export function RootNavigator() {
   const stage = useAccountStage();
   const isMotionReduced = useReducedMotion();
 
   return (
-    <>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-      >
-        {stage === 'signedOut' && (
-          <Stack.Group>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignUp" component={SignUpScreen} />
-            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-          </Stack.Group>
-        )}
-        {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
-        {stage === 'location' && (
-          <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
-        )}
-        {stage === 'notifications' && (
-          <Stack.Screen name="NotificationPermission" component={NotificationPermissionScreen} />
-        )}
-        {stage === 'active' && (
-          <Stack.Group>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-            <Stack.Screen name="LostPetDetail" component={LostPetDetailScreen} />
-            <Stack.Screen name="Inbox" component={InboxScreen} />
-            <Stack.Screen name="MyReports" component={MyReportsScreen} />
-            <Stack.Screen name="AlertPreferences" component={AlertPreferencesScreen} />
-            <Stack.Screen name="EditName" component={EditNameScreen} />
-            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-            <Stack.Screen name="Moderation" component={ModerationScreen} />
-
-            {/* Not `presentation: 'modal'`, which on iOS would cover the app's dialogs and snackbar. */}
-            <Stack.Group
-              screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
-            >
-              <Stack.Screen name="NewReport" component={NewReportScreen} />
-              <Stack.Screen name="EditReport" component={EditReportScreen} />
-              <Stack.Screen name="HelpProof" component={HelpProofScreen} />
-              <Stack.Screen name="NewLostPet" component={NewLostPetScreen} />
-              <Stack.Screen name="EditLostPet" component={EditLostPetScreen} />
-              <Stack.Screen name="NewSighting" component={NewSightingScreen} />
-              <Stack.Screen name="ReportAbuse" component={ReportAbuseScreen} />
-            </Stack.Group>
-            <Stack.Screen
-              name="PhotoViewer"
-              component={PhotoViewerScreen}
-              options={{ animation: 'fade' }}
-            />
-          </Stack.Group>
-        )}
-        {/* These open from several stages. `navigationKey` closes them when the stage changes. */}
-        <Stack.Group navigationKey={stage}>
-          <Stack.Screen name="CityPicker" component={CityPickerScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+    >
+      {stage === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Group>
-      </Stack.Navigator>
-      {stage === 'active' && <SignedInServices />}
-    </>
+      )}
+      {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+      {stage === 'location' && (
+        <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
+      )}
+      {stage === 'notifications' && (
+        <Stack.Screen name="NotificationPermission" component={NotificationPermissionScreen} />
+      )}
+      {stage === 'active' && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+          <Stack.Screen name="LostPetDetail" component={LostPetDetailScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="MyReports" component={MyReportsScreen} />
+          <Stack.Screen name="AlertPreferences" component={AlertPreferencesScreen} />
+          <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
+
+          {/* Not `presentation: 'modal'`, which on iOS would cover the app's dialogs and snackbar. */}
+          <Stack.Group
+            screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+          >
+            <Stack.Screen name="NewReport" component={NewReportScreen} />
+            <Stack.Screen name="EditReport" component={EditReportScreen} />
+            <Stack.Screen name="HelpProof" component={HelpProofScreen} />
+            <Stack.Screen name="NewLostPet" component={NewLostPetScreen} />
+            <Stack.Screen name="EditLostPet" component={EditLostPetScreen} />
+            <Stack.Screen name="NewSighting" component={NewSightingScreen} />
+            <Stack.Screen name="ReportAbuse" component={ReportAbuseScreen} />
+          </Stack.Group>
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ animation: 'fade' }}
+          />
+        </Stack.Group>
+      )}
+      {/* These open from several stages. `navigationKey` closes them when the stage changes. */}
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useSignedInServices } from '@/hooks/useSignedInServices';
 import type { TabParamList } from '@/types/navigation.types';
 
 import { HelpScreen } from '../tabs/HelpScreen';
@@ -11,6 +12,9 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  // The tabs stay mounted at the bottom of the stack for as long as the account is active.
+  useSignedInServices();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Map" component={MapScreen} />

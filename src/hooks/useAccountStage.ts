@@ -9,6 +9,5 @@ export function useAccountStage(): AccountStage {
   const { onboardingStep } = usePreferences();
   if (!user) return 'signedOut';
   if (user.suspended) return 'suspended';
-  if (onboardingStep === 'done') return 'active';
-  return onboardingStep === 'notifications' ? 'notifications' : 'location';
+  return onboardingStep === 'done' ? 'active' : onboardingStep;
 }

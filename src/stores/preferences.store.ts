@@ -7,7 +7,7 @@ import { coordinateSchema, NEED_TYPES, needSchema } from './stored.schemas';
 export const ALERT_RADII_METERS = [1000, 3000, 5000] as const;
 
 const preferencesSchema = z.object({
-  onboardingStep: z.enum(['location', 'city', 'notifications', 'done']),
+  onboardingStep: z.enum(['location', 'notifications', 'done']),
   /** Stands in for the position while location is denied. */
   city: coordinateSchema.extend({ name: z.string() }).nullable(),
   alertsOn: z.boolean(),

@@ -18,8 +18,9 @@ export const PIN_CANVAS = { size: 72, tipX: 36, tipY: 60 };
 
 const TIP_HEIGHT = 6;
 
-export function drawPin(variant: PinVariant): string {
-  const { size, tipX, tipY } = PIN_CANVAS;
+/** Draws the pin's shapes in the coordinates of `PIN_CANVAS`. */
+export function drawPinShapes(variant: PinVariant): string {
+  const { tipX, tipY } = PIN_CANVAS;
   const isEmergency = variant === 'emergency';
   const radius = isEmergency ? 21 : 17;
   const centerY = tipY - TIP_HEIGHT - radius;
@@ -35,12 +36,13 @@ export function drawPin(variant: PinVariant): string {
     color: WHITE,
   });
 
-  return wrapInSvg(
-    size,
-    `${halo}
+  return `${halo}
     <g opacity="0.12" stroke="#000" stroke-width="1.5" transform="translate(0 1)">${silhouette}</g>
     <g fill="${WHITE}">${silhouette}</g>
     <circle ${center} r="${radius - 3}" fill="${fill}"/>
-    ${glyph}`,
-  );
+    ${glyph}`;
+}
+
+export function drawPin(variant: PinVariant): string {
+  return wrapInSvg(PIN_CANVAS.size, drawPinShapes(variant));
 }

@@ -7,8 +7,6 @@ import { mergeClassNames } from '@/utils/class-names';
 
 /** Above this share of the window's height, a header or footer scrolls with the content. */
 const MAX_PINNED_HEIGHT_RATIO = 0.3;
-/** Keeps the focused field's error line visible above the keyboard and the footer. */
-const FOCUSED_FIELD_MARGIN = 40;
 
 interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
   header?: ReactNode;
@@ -16,6 +14,8 @@ interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'sc
   footer?: ReactNode;
   /** Draws under the status bar and without padding, for a photo or artwork at the top. */
   isFullBleed?: boolean;
+  /** Space to keep visible under the focused field. The default fits its error line. */
+  focusedFieldMargin?: number;
   contentClassName?: string;
   children: ReactNode;
 }
@@ -25,6 +25,7 @@ export function ScrollScreen({
   header,
   footer,
   isFullBleed = false,
+  focusedFieldMargin = 40,
   contentClassName,
   children,
   ...scrollViewProps
@@ -47,7 +48,7 @@ export function ScrollScreen({
     <View className="flex-1 bg-background" style={{ paddingTop: isFullBleed ? 0 : insets.top }}>
       {isHeaderPinned && measuredHeader}
       <KeyboardAwareScrollView
-        bottomOffset={(isFooterPinned ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(isFooterPinned ? footerHeight : 0) + focusedFieldMargin}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}

@@ -1,0 +1,5 @@
+import { PolicyPage } from '@/components/account/PolicyPage';
+
+export function CommunityRulesScreen() {
+  return <PolicyPage policy="rules" />;
+}

@@ -1,0 +1,5 @@
+import { PolicyPage } from '@/components/account/PolicyPage';
+
+export function PrivacyScreen() {
+  return <PolicyPage policy="privacy" />;
+}
