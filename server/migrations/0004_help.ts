@@ -40,13 +40,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON report_mutes (user_id);
 
-    -- A row outlives expires_at, so that the reporter is notified only once per responder.
+    -- expires_at is NULL after cancellation or expiry. The row stays, so that the reporter is
+    -- notified only once per responder.
     CREATE TABLE responders (
       report_id uuid NOT NULL REFERENCES reports ON DELETE CASCADE,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      expires_at timestamptz NOT NULL,
+      expires_at timestamptz,
       PRIMARY KEY (report_id, user_id)
     );
     CREATE INDEX ON responders (user_id);
+    CREATE INDEX ON responders (expires_at) WHERE expires_at IS NOT NULL;
   `.execute(database);
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, HOUR_MS } from '../../src/clock.js';
+import { addMilliseconds } from '../../src/clock.js';
 import type { PointReason } from '../../src/db/database.generated.js';
 import { awardPoints } from '../../src/modules/points/points.service.js';
+import { RESPONDER_LIFETIME_MS } from '../../src/modules/responders/responders.service.js';
 import type { DemoAction, DemoNote, DemoReport } from './demo.types.js';
 import { seedCase } from './seed-case.js';
 import { seedNotification } from './seed-notification.js';
@@ -86,7 +87,10 @@ async function seedResponder(seeder: Seeder, { id, user: owner, responder }: Sto
     .values({
       report_id: id,
       user_id: userIds[responder.user],
-      expires_at: addMilliseconds(getPastTime(context, responder.ageMinutes), HOUR_MS),
+      expires_at: addMilliseconds(
+        getPastTime(context, responder.ageMinutes),
+        RESPONDER_LIFETIME_MS,
+      ),
     })
     .execute();
   await seedNotification(seeder, responder, [owner], { type: 'responder_added', report_id: id });

@@ -1,12 +1,27 @@
+import { sendResetCodeJob } from '../modules/passwords/passwords.jobs.js';
 import { purgeExpiredCredentialsJob } from '../modules/auth/auth.jobs.js';
 import { deleteMediaFilesJob, purgeUnattachedPhotosJob } from '../modules/media/media.jobs.js';
 import { purgeRateLimitsJob } from '../modules/rate-limits/rate-limits.jobs.js';
+import { expireClaimsJob } from '../modules/claims/claims.jobs.js';
+import { closeReportsJob } from '../modules/report-lifecycle/report-lifecycle.jobs.js';
+import { expireRespondersJob } from '../modules/responders/responders.jobs.js';
+import {
+  deleteFinishedLostPetsJob,
+  deleteFinishedReportsJob,
+  deleteHiddenNotesAndSightingsJob,
+} from '../modules/retention/retention.jobs.js';
 import type { Job, PeriodicJob } from './job.js';
 import { purgeExhaustedJobsJob } from './queue-maintenance.js';
 
-export const jobs: readonly Job[] = [];
+export const jobs: readonly Job[] = [sendResetCodeJob];
 
 export const periodicJobs: readonly PeriodicJob[] = [
+  expireClaimsJob,
+  expireRespondersJob,
+  closeReportsJob,
+  deleteFinishedReportsJob,
+  deleteFinishedLostPetsJob,
+  deleteHiddenNotesAndSightingsJob,
   purgeExpiredCredentialsJob,
   purgeRateLimitsJob,
   purgeExhaustedJobsJob,

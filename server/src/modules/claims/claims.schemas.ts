@@ -54,3 +54,6 @@ export const rejectClaimOperation = defineOperation({
   params: idParamsSchema,
   responses: { 200: claimSchema },
 });
+
+export type HelpClaim = z.infer<typeof claimSchema>;
+export type CreateClaimRequest = z.infer<typeof createClaimOperation.body>;

@@ -116,3 +116,8 @@ export const streamLostPetOperation = defineOperation({
       .meta({ id: 'LostPetStreamEvent' }),
   },
 });
+
+export type LostPetCard = z.infer<typeof lostPetCardSchema>;
+export type LostPet = z.infer<typeof lostPetSchema>;
+export type CreateLostPetRequest = z.infer<typeof createLostPetOperation.body>;
+export type UpdateLostPetRequest = z.infer<typeof updateLostPetOperation.body>;

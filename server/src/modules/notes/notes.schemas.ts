@@ -63,3 +63,6 @@ export const unmuteReportOperation = defineOperation({
   params: idParamsSchema,
   responses: { 204: null },
 });
+
+export type Note = z.infer<typeof noteSchema>;
+export type CreateNoteRequest = z.infer<typeof createNoteOperation.body>;

@@ -52,3 +52,6 @@ export const createSightingOperation = defineOperation({
     .meta({ id: 'CreateSightingRequest' }),
   responses: { 200: sightingSchema, 201: sightingSchema },
 });
+
+export type Sighting = z.infer<typeof sightingSchema>;
+export type CreateSightingRequest = z.infer<typeof createSightingOperation.body>;

@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import { paginateByTime } from '../../db/pagination.js';
+import type { Photo } from '../media/media.schemas.js';
+import { listPhotos, listPhotosByParent } from '../media/photos.service.js';
+import { isLostPetReadable, isSightingReadable } from '../visibility/visibility.js';
+import type { LostPet, LostPetCard } from './lost-pets.schemas.js';
+
+function selectReadableLostPets(database: Database, viewerId: string) {
+  const sightingCount = sql<number>`(
+    SELECT count(*)::integer FROM sightings
+    WHERE lost_pet_id = lost_pets.id AND ${isSightingReadable(viewerId)})`;
+  return database
+    .selectFrom('lost_pets')
+    .innerJoin('users', 'users.id', 'lost_pets.owner_id')
+    .selectAll('lost_pets')
+    .select(['first_name', sightingCount.as('sighting_count')])
+    .where(isLostPetReadable(viewerId));
+}
+
+type LostPetRow = Awaited<ReturnType<ReturnType<typeof selectReadableLostPets>['execute']>>[number];
+
+function toLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
+  return {
+    kind: 'lost_pet',
+    id: row.id,
+    owner: { id: row.owner_id, first_name: row.first_name },
+    name: row.name,
+    species: row.species,
+    description: row.description,
+    lat: row.lat,
+    lng: row.lng,
+    status: row.status,
+    was_found: row.was_found,
+    photos,
+    sighting_count: row.sighting_count,
+    observed_at: row.observed_at.toISOString(),
+    created_at: row.created_at.toISOString(),
+    edited_at: row.edited_at?.toISOString() ?? null,
+  };
+}
+
+async function toLostPetCards(context: AppContext, rows: LostPetRow[]): Promise<LostPetCard[]> {
+  const ids = rows.map((row) => row.id);
+  const photosById = await listPhotosByParent(context, 'lost_pet', ids);
+  return rows.map((row) => toLostPetCard(row, photosById.get(row.id) ?? []));
+}
+
+/** The cards of those `ids` that `viewerId` may read, in any order. */
+export async function listLostPetCards(
+  context: AppContext,
+  viewerId: string,
+  ids: readonly string[],
+): Promise<LostPetCard[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectReadableLostPets(context.database, viewerId)
+    .where('lost_pets.id', 'in', ids)
+    .execute();
+  return toLostPetCards(context, rows);
+}
+
+export async function listOwnLostPetCards(
+  context: AppContext,
+  ownerId: string,
+  cursor: string | undefined,
+) {
+  const { rows, next_cursor } = await paginateByTime(
+    selectReadableLostPets(context.database, ownerId).where('owner_id', '=', ownerId),
+    { cursor, timeColumn: 'lost_pets.created_at', idColumn: 'lost_pets.id' },
+  );
+  return { items: await toLostPetCards(context, rows), next_cursor };
+}
+
+export async function findLostPet(
+  context: AppContext,
+  viewerId: string,
+  lostPetId: string,
+): Promise<LostPet | undefined> {
+  const row = await selectReadableLostPets(context.database, viewerId)
+    .where('lost_pets.id', '=', lostPetId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const photos = await listPhotos(context, 'lost_pet', lostPetId);
+  return { ...toLostPetCard(row, photos), contact_note: row.contact_note };
+}

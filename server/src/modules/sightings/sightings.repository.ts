@@ -1,0 +1,66 @@
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import { paginateByTime } from '../../db/pagination.js';
+import { listPhotosByParent } from '../media/photos.service.js';
+import { isSightingReadable } from '../visibility/visibility.js';
+import type { Sighting } from './sightings.schemas.js';
+
+function selectReadableSightings(database: Database, viewerId: string) {
+  return database
+    .selectFrom('sightings')
+    .innerJoin('lost_pets', 'lost_pets.id', 'sightings.lost_pet_id')
+    .innerJoin('users', 'users.id', 'sightings.reporter_id')
+    .selectAll('sightings')
+    .select('first_name')
+    .where(isSightingReadable(viewerId));
+}
+
+type SightingRows = Awaited<ReturnType<ReturnType<typeof selectReadableSightings>['execute']>>;
+
+async function toSightingResponses(context: AppContext, rows: SightingRows): Promise<Sighting[]> {
+  const ids = rows.map((row) => row.id);
+  const photosById = await listPhotosByParent(context, 'sighting', ids);
+  return rows.map((row) => ({
+    id: row.id,
+    lost_pet_id: row.lost_pet_id,
+    reporter: { id: row.reporter_id, first_name: row.first_name },
+    lat: row.lat,
+    lng: row.lng,
+    note: row.note,
+    photos: photosById.get(row.id) ?? [],
+    observed_at: row.observed_at.toISOString(),
+    created_at: row.created_at.toISOString(),
+  }));
+}
+
+export async function findSighting(context: AppContext, sightingId: string, viewerId: string) {
+  const rows = await selectReadableSightings(context.database, viewerId)
+    .where('sightings.id', '=', sightingId)
+    .execute();
+  const [sighting] = await toSightingResponses(context, rows);
+  return sighting;
+}
+
+export async function listSightingPage(
+  context: AppContext,
+  lostPetId: string,
+  viewerId: string,
+  cursor: string | undefined,
+) {
+  const { rows, next_cursor } = await paginateByTime(
+    selectReadableSightings(context.database, viewerId).where('lost_pet_id', '=', lostPetId),
+    { cursor, timeColumn: 'sightings.observed_at', idColumn: 'sightings.id' },
+  );
+  return { items: await toSightingResponses(context, rows), next_cursor };
+}
+
+export async function listSightingReporterIds(database: Database, lostPetId: string) {
+  const rows = await database
+    .selectFrom('sightings')
+    .select('reporter_id')
+    .distinct()
+    .where('lost_pet_id', '=', lostPetId)
+    .where('status', '=', 'visible')
+    .execute();
+  return rows.map((row) => row.reporter_id);
+}
