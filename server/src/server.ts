@@ -23,6 +23,7 @@ export async function startServer(
   return {
     port: httpServer.port,
     async stop() {
+      context.streamHub.closeAll();
       await Promise.all([httpServer.close(), jobWorker.stop()]);
       await closeContext(context);
     },

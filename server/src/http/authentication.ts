@@ -1,23 +1,11 @@
 import type { AppContext } from '../context.js';
+import type { AuthenticatedUser } from '../modules/auth/session-users.js';
 import type { Access } from './operation.js';
 import { ProblemError } from './problem.js';
 
 const BEARER_PREFIX = 'Bearer ';
 
-export interface AuthenticatedUser {
-  id: string;
-  role: 'user' | 'moderator';
-  suspended: boolean;
-  sessionId: string;
-}
-
-// Runs on every request, uncached, so that suspension, deletion and sign-out apply at once on
-// every process. It is a named statement so that each connection plans it only once.
-const FIND_SESSION_USER = {
-  name: 'find_session_user',
-  text: `SELECT role, suspended FROM sessions JOIN users ON users.id = sessions.user_id
-         WHERE sessions.id = $2 AND sessions.user_id = $1`,
-};
+export type { AuthenticatedUser };
 
 export async function authenticateUser(
   context: AppContext,
@@ -28,13 +16,9 @@ export async function authenticateUser(
   }
   const token = authorizationHeader.slice(BEARER_PREFIX.length);
   const { userId, sessionId } = context.accessTokens.verify(token);
-  const { rows } = await context.pool.query<Pick<AuthenticatedUser, 'role' | 'suspended'>>({
-    ...FIND_SESSION_USER,
-    values: [userId, sessionId],
-  });
-  const [row] = rows;
-  if (!row) throw new ProblemError('invalid_token', 'the session has ended');
-  return { id: userId, role: row.role, suspended: row.suspended, sessionId };
+  const user = await context.loadSessionUser(sessionId);
+  if (user?.id !== userId) throw new ProblemError('invalid_token', 'the session has ended');
+  return user;
 }
 
 export function assertAccess(user: AuthenticatedUser, access: Access): void {

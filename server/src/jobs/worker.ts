@@ -35,11 +35,13 @@ export async function startJobWorker(context: AppContext): Promise<JobWorker> {
   const logError = (error: unknown) => context.logger.error({ err: error }, 'job queue error');
   const pool = createPool(context.config.databaseUrl, { max: JOB_CONCURRENCY });
   const events: WorkerEvents = new EventEmitter();
-  // releaseAbandonedJobs recognizes a live worker by this name.
+  // releaseAbandonedJobs recognizes a live worker by this name. 'drain' follows the LISTEN query.
   events.on('pool:listen:success', ({ workerPool, client }) => {
-    client
-      .query(`SELECT set_config('application_name', $1, false)`, [workerPool.id])
-      .catch(logError);
+    client.once('drain', () => {
+      client
+        .query(`SELECT set_config('application_name', $1, false)`, [workerPool.id])
+        .catch(logError);
+    });
   });
 
   const runner = await run({

@@ -4,6 +4,7 @@ import { afterAll, beforeEach } from 'vitest';
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
 import { FakeClock } from '../../dev/fakes/fake-clock.js';
 import { FakeMailer } from '../../dev/fakes/fake-mailer.js';
+import { FakePushGateway } from '../../dev/fakes/fake-push-gateway.js';
 import { resetData } from '../../dev/reset-data.js';
 import { attemptQueuedJobs, runPeriodicJobs } from '../../dev/run-jobs.js';
 import { createApp } from '../../src/app.js';
@@ -34,6 +35,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mediaDirectory = await createTemporaryDirectory();
   const clock = new FakeClock({ now: () => TEST_START_TIME });
   const mailer = new FakeMailer();
+  const pushGateway = new FakePushGateway();
   const logLines: string[] = [];
   const writeLogLine = (line: string) => {
     logLines.push(line);
@@ -50,12 +52,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logger: createLogger('info', { write: writeLogLine }),
     mediaStore: createDiskMediaStore(mediaDirectory),
     mailer,
+    pushGateway,
     ...options.dependencies,
   });
   const httpServer = await startHttpServer(createApp(context), { port: 0, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${httpServer.port}`;
 
   afterAll(async () => {
+    context.streamHub.closeAll();
     await Promise.all([httpServer.close(), closeContext(context)]);
   });
   if (options.resetBeforeEach ?? true) {
@@ -65,6 +69,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       await mkdir(mediaDirectory);
       clock.reset();
       mailer.sentMails.length = 0;
+      pushGateway.reset();
       logLines.length = 0;
     });
   }
@@ -79,6 +84,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     database: context.database,
     clock,
     mailer,
+    pushGateway,
     logLines,
     url,
     /** Sends requests without a token. */

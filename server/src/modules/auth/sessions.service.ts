@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { publishAccountChange } from '../../events/publish.js';
 import { ProblemError } from '../../http/problem.js';
 import { createSignature } from '../../signature.js';
 import type { SessionIdentity } from './access-token.js';
@@ -66,8 +67,10 @@ export async function rotateSession(
 /** Also removes the session's devices, by cascade. An unknown token is not an error. */
 export async function revokeSession(context: AppContext, refreshToken: string): Promise<void> {
   const tokenHash = hashRefreshToken(refreshToken);
-  await context.database
+  const session = await context.database
     .deleteFrom('sessions')
     .where((eb) => eb.or({ token_hash: tokenHash, previous_token_hash: tokenHash }))
-    .execute();
+    .returning('user_id')
+    .executeTakeFirst();
+  if (session) await publishAccountChange(context.database, session.user_id);
 }

@@ -23,7 +23,9 @@ export const putDeviceOperation = defineOperation({
       lng: positionShape.lng.nullish(),
       alerts_on: z.boolean(),
       lost_pet_alerts_on: z.boolean().default(false),
-      alert_radius_meters: z.literal([1000, 3000, 5000]).default(5000),
+      alert_radius_meters: z
+        .union([z.literal(1000), z.literal(3000), z.literal(5000)])
+        .default(5000),
       alert_need_types: z.array(needSchema).max(3).default(needSchema.options),
       language: languageSchema.default('en'),
     })

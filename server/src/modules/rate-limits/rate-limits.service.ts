@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../clock.js';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
@@ -16,7 +16,8 @@ export const RATE_LIMITS = {
   sign_ups: { maxCount: 60, windowMs: HOUR_MS },
   failed_sign_ins: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   password_changes: { maxCount: 10, windowMs: 15 * MINUTE_MS },
-  reset_codes_per_email: { maxCount: 3, windowMs: HOUR_MS },
+  hourly_reset_codes: { maxCount: 3, windowMs: HOUR_MS },
+  daily_reset_codes: { maxCount: 10, windowMs: DAY_MS },
   reset_codes_per_ip_address: { maxCount: 20, windowMs: HOUR_MS },
   reset_attempts_per_ip_address: { maxCount: 60, windowMs: HOUR_MS },
 } as const;
