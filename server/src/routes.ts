@@ -1,3 +1,6 @@
+import { notificationRoutes } from './modules/notifications/notifications.routes.js';
+import { blockRoutes } from './modules/blocks/blocks.routes.js';
+import { flagRoutes } from './modules/flags/flags.routes.js';
 import { pageRoutes } from './modules/pages/pages.routes.js';
 import { passwordRoutes } from './modules/passwords/passwords.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
@@ -18,6 +21,8 @@ import { responderRoutes } from './modules/responders/responders.routes.js';
 import { sightingRoutes } from './modules/sightings/sightings.routes.js';
 
 export const routes: readonly Route[] = [
+  ...blockRoutes,
+  ...flagRoutes,
   ...pageRoutes,
 
   ...passwordRoutes,
@@ -39,4 +44,5 @@ export const routes: readonly Route[] = [
   ...reportLifecycleRoutes,
   ...responderRoutes,
   ...sightingRoutes,
+  ...notificationRoutes,
 ];

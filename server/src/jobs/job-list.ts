@@ -1,3 +1,10 @@
+import {
+  alertNearbyUsersJob,
+  purgeNotificationsJob,
+  pushNotificationJob,
+  retryPushJob,
+} from '../modules/notifications/notifications.jobs.js';
+import { purgeResolvedCasesJob, remindModeratorsJob } from '../modules/flags/flags.jobs.js';
 import { sendResetCodeJob } from '../modules/passwords/passwords.jobs.js';
 import { purgeExpiredCredentialsJob } from '../modules/auth/auth.jobs.js';
 import { deleteMediaFilesJob, purgeUnattachedPhotosJob } from '../modules/media/media.jobs.js';
@@ -13,9 +20,17 @@ import {
 import type { Job, PeriodicJob } from './job.js';
 import { purgeExhaustedJobsJob } from './queue-maintenance.js';
 
-export const jobs: readonly Job[] = [sendResetCodeJob];
+export const jobs: readonly Job[] = [
+  alertNearbyUsersJob,
+  pushNotificationJob,
+  retryPushJob,
+  sendResetCodeJob,
+];
 
 export const periodicJobs: readonly PeriodicJob[] = [
+  purgeNotificationsJob,
+  remindModeratorsJob,
+  purgeResolvedCasesJob,
   expireClaimsJob,
   expireRespondersJob,
   closeReportsJob,

@@ -12,10 +12,8 @@ import {
 import { defineOperation } from '../../http/operation.js';
 import { lostPetCardSchema } from '../lost-pets/lost-pets.schemas.js';
 import { reportCardSchema } from '../reports/reports.schemas.js';
+import { bboxSchema } from './bbox.js';
 
-const bboxSchema = z
-  .string()
-  .describe('west,south,east,north; west > east crosses the antimeridian');
 const itemKindSchema = z.enum(['report', 'lost_pet']).meta({ id: 'MapItemKind' });
 
 export const pinSchema = z
@@ -63,6 +61,19 @@ export const listLostPetPinsOperation = defineOperation({
   responses: { 200: mapPinsSchema },
 });
 
+const mapItemListSchema = createListSchema(
+  z.union([reportCardSchema, lostPetCardSchema]).meta({ id: 'MapItem' }),
+)
+  .extend({
+    totals: z.object({
+      open_count: countSchema,
+      emergency_count: countSchema,
+      helped_count: countSchema,
+      lost_pet_count: countSchema,
+    }),
+  })
+  .meta({ id: 'MapItemList' });
+
 export const listMapItemsOperation = defineOperation({
   operationId: 'listMapItems',
   method: 'get',
@@ -75,18 +86,7 @@ export const listMapItemsOperation = defineOperation({
     need: needSchema.optional(),
     kind: itemKindSchema.optional(),
   }),
-  responses: {
-    200: createListSchema(z.union([reportCardSchema, lostPetCardSchema]).meta({ id: 'MapItem' }))
-      .extend({
-        totals: z.object({
-          open_count: countSchema,
-          emergency_count: countSchema,
-          helped_count: countSchema,
-          lost_pet_count: countSchema,
-        }),
-      })
-      .meta({ id: 'MapItemList' }),
-  },
+  responses: { 200: mapItemListSchema },
 });
 
 export const streamMapOperation = defineOperation({
@@ -110,3 +110,9 @@ export const streamMapOperation = defineOperation({
       .meta({ id: 'MapStreamEvent' }),
   },
 });
+
+export type MapItemKind = z.infer<typeof itemKindSchema>;
+export type Pin = z.infer<typeof pinSchema>;
+export type Cluster = z.infer<typeof clusterSchema>;
+export type MapPins = z.infer<typeof mapPinsSchema>;
+export type MapItemList = z.infer<typeof mapItemListSchema>;

@@ -93,3 +93,12 @@ export const streamNotificationsOperation = defineOperation({
       .meta({ id: 'NotificationStreamEvent' }),
   },
 });
+
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+export type PushData = z.infer<typeof pushDataSchema>;
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** Types whose recipients are selected by distance. */
+export const ALERT_TYPES = ['report_nearby', 'emergency_nearby', 'lost_pet_nearby'] as const;
+export type AlertType = (typeof ALERT_TYPES)[number];

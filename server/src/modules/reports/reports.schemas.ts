@@ -138,3 +138,8 @@ export const streamReportOperation = defineOperation({
       .meta({ id: 'ReportStreamEvent' }),
   },
 });
+
+export type ReportCard = z.infer<typeof reportCardSchema>;
+export type Report = z.infer<typeof reportSchema>;
+export type CreateReportRequest = z.infer<typeof createReportOperation.body>;
+export type UpdateReportRequest = z.infer<typeof updateReportOperation.body>;

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { addMilliseconds } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import type { PublicUser } from '../../http/common.schemas.js';
+import { createPhotoResponse } from '../media/photo-urls.js';
+import {
+  deriveReportStatus,
+  HELPED_WINDOW_MS,
+  isNotBlockedBy,
+  isNoteReadable,
+  isReportReadable,
+} from '../visibility/visibility.js';
+import type { ReportCard } from './reports.schemas.js';
+
+function selectPublicUser(userColumn: string) {
+  return sql<PublicUser>`(
+    SELECT json_build_object('id', id, 'first_name', first_name)
+    FROM users WHERE id = ${sql.ref(userColumn)})`;
+}
+
+/** The cards of all reports that the viewer may read; the caller narrows the query. */
+export function selectReportCards({ database, clock }: AppContext, viewerId: string) {
+  const now = clock.now();
+  return database
+    .selectFrom('reports')
+    .select(['id', 'need', 'description', 'is_emergency', 'lat', 'lng'])
+    .select(['observed_at', 'created_at', 'edited_at', 'helped_at'])
+    .select([
+      deriveReportStatus(now).as('status'),
+      selectPublicUser('reports.owner_id').as('owner'),
+      sql<{ id: string; storage_key: string }[] | null>`(
+        SELECT json_agg(json_build_object('id', id, 'storage_key', storage_key) ORDER BY position)
+        FROM photos WHERE report_id = reports.id)`.as('photos'),
+      sql<number>`(
+        SELECT count(*)::integer FROM notes
+        WHERE report_id = reports.id AND ${isNoteReadable(viewerId)})`.as('note_count'),
+      sql<PublicUser[] | null>`(
+        SELECT json_agg(${selectPublicUser('responders.user_id')} ORDER BY expires_at, user_id)
+        FROM responders WHERE report_id = reports.id AND expires_at > ${now}
+          AND ${isNotBlockedBy(viewerId, 'responders.user_id')})`.as('responders'),
+      sql<PublicUser | null>`CASE WHEN helped_at IS NOT NULL THEN (
+        SELECT ${selectPublicUser('help_claims.helper_id')} FROM help_claims
+        WHERE report_id = reports.id AND state = 'approved'
+          AND ${isNotBlockedBy(viewerId, 'help_claims.helper_id')}) END`.as('helper'),
+    ])
+    .where(isReportReadable(viewerId, now));
+}
+
+type ReportCardRow = Awaited<ReturnType<ReturnType<typeof selectReportCards>['execute']>>[number];
+
+export function createReportCard(context: AppContext, row: ReportCardRow): ReportCard {
+  const helpedAt = row.helped_at;
+  return {
+    kind: 'report',
+    id: row.id,
+    owner: row.owner,
+    need: row.need,
+    description: row.description,
+    is_emergency: row.is_emergency,
+    lat: row.lat,
+    lng: row.lng,
+    status: row.status,
+    photos: (row.photos ?? []).map((photo) => createPhotoResponse(context, photo)),
+    note_count: row.note_count,
+    responders: row.status === 'open' ? (row.responders ?? []) : [],
+    helper: row.helper,
+    observed_at: row.observed_at.toISOString(),
+    created_at: row.created_at.toISOString(),
+    edited_at: row.edited_at?.toISOString() ?? null,
+    helped_at: helpedAt?.toISOString() ?? null,
+    expires_at:
+      row.status === 'helped' && helpedAt
+        ? addMilliseconds(helpedAt, HELPED_WINDOW_MS).toISOString()
+        : null,
+  };
+}
+
+/** In no particular order. */
+export async function listReportCards(
+  context: AppContext,
+  viewerId: string,
+  reportIds: readonly string[],
+): Promise<ReportCard[]> {
+  if (reportIds.length === 0) return [];
+  const rows = await selectReportCards(context, viewerId)
+    .where('id', '=', sql<string>`ANY(${reportIds})`)
+    .execute();
+  return rows.map((row) => createReportCard(context, row));
+}
