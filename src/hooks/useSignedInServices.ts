@@ -4,8 +4,10 @@ import { startDeviceSync } from '@/services/device-sync';
 import { startNotificationDelivery } from '@/services/notification.service';
 import { startOutboxScheduler } from '@/services/outbox-scheduler';
 import { logUnexpectedError } from '@/utils/logger';
+import { useInterruptedDraft } from './compose/useInterruptedDraft';
 import { useCachedHotline } from './useCachedHotline';
 import { useMe } from './useMe';
+import { useMyItems } from './useMyItems';
 import { useOpenNotification } from './useOpenNotification';
 import { useOutboxSnackbars } from './useOutboxSnackbars';
 
@@ -27,9 +29,12 @@ export function useSignedInServices(): void {
   useEffect(() => {
     backgroundTask.scheduleTask().catch(logUnexpectedError);
   }, [backgroundTask]);
+  useInterruptedDraft();
   useNotificationTaps();
   useOutboxSnackbars();
-  // Both are loaded while online, so that they are stored before the connection is lost.
+  // These are loaded while online, so that they are stored before the connection is lost.
   useMe();
   useCachedHotline();
+  useMyItems('report');
+  useMyItems('lost_pet');
 }

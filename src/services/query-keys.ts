@@ -17,6 +17,7 @@ export const queryKeys = {
   lostPet: (lostPetId: string) => ['lostPets', lostPetId],
   sightings: (lostPetId: string) => ['lostPets', lostPetId, 'sightings'],
   notifications: ['notifications'],
+  notificationPermission: ['notificationPermission'],
   leaderboards: ['leaderboard'],
   leaderboard: (period: string) => ['leaderboard', period],
   places: (params: object) => ['places', params],

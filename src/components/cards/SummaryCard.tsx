@@ -19,6 +19,8 @@ interface SummaryCardProps {
   responderText?: string;
   /** Without it the card is not a button. */
   onPress?: () => void;
+  /** Omits the border, for use inside another card. */
+  isNested?: boolean;
 }
 
 /** The layout that reports, notices and unsent items share in lists. */
@@ -30,9 +32,14 @@ export function SummaryCard({
   details,
   responderText,
   onPress,
+  isNested,
 }: SummaryCardProps) {
   const isLargeText = useIsLargeText();
-  const className = mergeClassNames('gap-3 p-2.5', !isLargeText && 'flex-row items-center');
+  const className = mergeClassNames(
+    'gap-3 p-2.5',
+    !isLargeText && 'flex-row items-center',
+    isNested && 'border-0',
+  );
 
   const content = (
     <>

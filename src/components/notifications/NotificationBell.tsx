@@ -9,7 +9,7 @@ const MAX_BADGE_COUNT = 9;
 export function NotificationBell() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const unreadCount = useInbox().data?.pages[0]?.unread_count ?? 0;
+  const { unreadCount } = useInbox();
 
   return (
     <View>
