@@ -28,6 +28,7 @@ import { EditNameScreen } from '../profile/EditNameScreen';
 import { InboxScreen } from '../profile/InboxScreen';
 import { MyReportsScreen } from '../profile/MyReportsScreen';
 import { PrivacyScreen } from '../profile/PrivacyScreen';
+import { AddToReportScreen } from '../report/AddToReportScreen';
 import { EditReportScreen } from '../report/EditReportScreen';
 import { HelpProofScreen } from '../report/HelpProofScreen';
 import { NewReportScreen } from '../report/NewReportScreen';
@@ -64,6 +65,7 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+          <Stack.Screen name="AddToReport" component={AddToReportScreen} />
           <Stack.Screen name="LostPetDetail" component={LostPetDetailScreen} />
           <Stack.Screen name="Inbox" component={InboxScreen} />
           <Stack.Screen name="MyReports" component={MyReportsScreen} />

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewReport: undefined;
   EditReport: { reportId: string };
+  AddToReport: { reportId: string };
   ReportDetail: { reportId: string };
   HelpProof: { reportId: string };
   PhotoViewer: { photos: { id: string; url: string; thumbnail_url: string }[]; index: number };

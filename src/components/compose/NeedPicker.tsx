@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NEED_ICONS } from '@/components/cards';
+import { FieldError, Icon, IconCircle, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { NEED_TYPES } from '@/stores/stored.schemas';
+import { useTheme } from '@/theme';
+import type { Need } from '@/types/api.types';
+import { mergeClassNames } from '@/utils/class-names';
+import { playHaptic } from '@/utils/feedback';
+
+interface NeedPickerProps {
+  value: Need | undefined;
+  error: string | undefined;
+  onChange: (need: Need) => void;
+}
+
+export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
+  const { t } = useTranslation(['compose', 'common']);
+  const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  function selectNeed(need: Need): void {
+    playHaptic('selection');
+    onChange(need);
+  }
+
+  return (
+    <View className="gap-2">
+      <View
+        role="radiogroup"
+        aria-label={t('report.need')}
+        className={mergeClassNames('gap-2.5', !isLargeText && 'flex-row')}
+      >
+        {NEED_TYPES.map((need) => {
+          const isSelected = need === value;
+          return (
+            <Touchable
+              key={need}
+              role="radio"
+              aria-checked={isSelected}
+              label={t(`common:need.${need}`)}
+              onPress={() => selectNeed(need)}
+              className={mergeClassNames(
+                'items-center gap-2 rounded-card border-2',
+                isLargeText ? 'flex-row p-3' : 'flex-1 px-1 py-4',
+              )}
+              style={{
+                borderColor: isSelected ? tones[need].text : colors.border,
+                backgroundColor: isSelected ? tones[need].soft : colors.card,
+              }}
+            >
+              <IconCircle icon={NEED_ICONS[need]} tone={need} size={48} isSolid={isSelected} />
+              <Text variant="label" className={isLargeText ? 'flex-1' : 'max-w-full text-center'}>
+                {t(`common:need.${need}`)}
+              </Text>
+              {isSelected && (
+                <View className="absolute right-1.5 top-1.5">
+                  <Icon name="checkmark-circle" size={18} tone={need} />
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

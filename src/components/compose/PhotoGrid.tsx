@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon, IconButton, IconCircle, Photo, Text, Touchable } from '@/components/ui';
+import type { DraftPhoto, DraftPhotos } from '@/hooks/compose/useDraftPhotos';
+import { MAX_PHOTO_COUNT } from '@/services/draft.service';
+import { showActionSheet } from '@/stores/overlay.store';
+import { useTheme } from '@/theme';
+import { mergeClassNames } from '@/utils/class-names';
+
+const ADD_TILE_CLASS_NAME =
+  'items-center justify-center rounded-card border-2 border-dashed border-accent bg-primary-soft/50';
+const SLOT_INDEXES = Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => index);
+
+/** The first photo is large and the others share a row; `isCompact` puts all in one row. */
+export function PhotoGrid({ photos, isCompact }: { photos: DraftPhotos; isCompact: boolean }) {
+  const { items, encodingCount } = photos;
+  const usedSlotCount = items.length + encodingCount;
+
+  function renderSlot(index: number, className: string) {
+    const photo = items[index];
+    if (photo) return <PhotoTile photo={photo} number={index + 1} className={className} />;
+    if (index < usedSlotCount) return <EncodingTile className={className} />;
+    if (index === usedSlotCount) return <AddTile photos={photos} className={className} />;
+    return null;
+  }
+
+  return (
+    <View className="gap-3">
+      {!isCompact && renderSlot(0, 'aspect-[4/3]')}
+      <View className="flex-row gap-3">
+        {SLOT_INDEXES.slice(isCompact ? 0 : 1).map((index) => (
+          <View key={items[index]?.key ?? index} className="flex-1">
+            {renderSlot(index, isCompact ? 'min-h-28 grow' : 'min-h-32 grow')}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function PhotoTile(props: { photo: DraftPhoto; number: number; className: string }) {
+  const { t } = useTranslation('compose');
+  const { photo, number, className } = props;
+  return (
+    <View className={className}>
+      <Photo
+        source={photo.source}
+        label={t('photos.photo', { number })}
+        className="absolute inset-0 rounded-card"
+      />
+      <View className="absolute right-1.5 top-1.5">
+        <IconButton
+          variant="overlay"
+          icon="close"
+          label={t('photos.remove', { number })}
+          onPress={photo.remove}
+        />
+      </View>
+    </View>
+  );
+}
+
+function EncodingTile({ className }: { className: string }) {
+  const { t } = useTranslation('compose');
+  const { tones } = useTheme();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('photos.encoding')}
+      className={mergeClassNames('items-center justify-center rounded-card bg-surface', className)}
+    >
+      <ActivityIndicator aria-hidden color={tones.primary.text} />
+    </View>
+  );
+}
+
+function AddTile({ photos, className }: { photos: DraftPhotos; className: string }) {
+  const { t } = useTranslation('compose');
+  const remainingText = t('photos.remaining', { count: photos.freeSlotCount });
+
+  function chooseSource(): void {
+    showActionSheet({
+      title: t('photos.add'),
+      actions: [
+        { label: t('photos.camera.action'), icon: 'camera-outline', onPress: photos.takePhoto },
+        {
+          label: t('photos.gallery.action'),
+          icon: 'images-outline',
+          onPress: photos.pickFromGallery,
+        },
+      ],
+    });
+  }
+
+  return (
+    <Touchable
+      label={`${t('photos.add')}, ${remainingText}`}
+      onPress={chooseSource}
+      className={mergeClassNames(ADD_TILE_CLASS_NAME, 'gap-1 p-1', className)}
+    >
+      <Icon name="add" size={26} tone="primary" />
+      <Text variant="label" tone="primary" className="max-w-full text-center">
+        {remainingText}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function FirstPhotoTile({
+  source,
+  onPress,
+}: {
+  source: 'camera' | 'gallery';
+  onPress: () => void;
+}) {
+  const { t } = useTranslation('compose');
+  return (
+    <Touchable
+      label={t(`photos.${source}.action`)}
+      accessibilityHint={t(`photos.${source}.hint`)}
+      onPress={onPress}
+      className={mergeClassNames(ADD_TILE_CLASS_NAME, 'gap-1 px-4 py-12')}
+    >
+      <IconCircle isSolid icon={source === 'camera' ? 'camera' : 'images'} size={72} />
+      <Text variant="heading" className="mt-2 max-w-full text-center">
+        {t(`photos.${source}.action`)}
+      </Text>
+      <Text tone="muted" className="max-w-full text-center">
+        {t(`photos.${source}.hint`)}
+      </Text>
+    </Touchable>
+  );
+}
