@@ -1,3 +1,5 @@
+import { mapRoutes } from './modules/map/map.routes.js';
+import { reportRoutes } from './modules/reports/reports.routes.js';
 import { notificationRoutes } from './modules/notifications/notifications.routes.js';
 import { blockRoutes } from './modules/blocks/blocks.routes.js';
 import { flagRoutes } from './modules/flags/flags.routes.js';
@@ -45,4 +47,6 @@ export const routes: readonly Route[] = [
   ...responderRoutes,
   ...sightingRoutes,
   ...notificationRoutes,
+  ...mapRoutes,
+  ...reportRoutes,
 ];

@@ -49,6 +49,7 @@ export async function startEventBus(dependencies: {
   async function connectClient(): Promise<void> {
     const client = new pg.Client({
       connectionString: databaseUrl,
+      application_name: 'pawflare_event_bus',
       connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
     });

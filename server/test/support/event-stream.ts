@@ -31,9 +31,8 @@ export async function openEventStream(
       events.push({ event, data: JSON.parse(data) as StreamEvent['data'] }),
   });
   async function readBody(): Promise<void> {
-    for await (const text of response.body?.pipeThrough(new TextDecoderStream()) ?? []) {
-      parser.feed(text);
-    }
+    const sink = new WritableStream<string>({ write: parser.feed });
+    await response.body?.pipeThrough(new TextDecoderStream()).pipeTo(sink);
   }
 
   return {
