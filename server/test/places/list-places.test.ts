@@ -69,6 +69,12 @@ it('finds a place across the antimeridian', async () => {
   expect(await listDistances({ lat: 0, lng: 179.99 })).toEqual([2224]);
 });
 
+it('finds a place across the pole', async () => {
+  await insertPlaces({ lat: 89.99, lng: 180 });
+
+  expect(await listDistances({ lat: 89.99, lng: 0 })).toEqual([2224]);
+});
+
 it('lists a distant shelter when the vets exceed their limit', async () => {
   const vets = Array.from({ length: MAX_PLACES_PER_KIND + 1 }, (_, meters) => ({ meters }));
   await insertPlaces(...vets, { meters: 15_000, kind: 'shelter' });
