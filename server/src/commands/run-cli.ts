@@ -3,8 +3,10 @@ import pg from 'pg';
 import { isDatabaseUnavailable } from '../db/database-errors.js';
 import { registerImportCommands } from './import.js';
 import type { CommandContext } from './command-context.js';
+import { registerDeleteAccountCommand } from './delete-account.js';
 import { registerMigrateCommand } from './migrate.js';
 import { registerSetRoleCommand } from './set-role.js';
+import { registerUnsuspendCommand } from './unsuspend.js';
 
 const EXIT_SUCCESS = 0;
 const EXIT_FAILURE = 1;
@@ -18,6 +20,8 @@ export async function runCli(args: readonly string[], context: CommandContext): 
     .exitOverride();
   registerMigrateCommand(program, context);
   registerSetRoleCommand(program, context);
+  registerUnsuspendCommand(program, context);
+  registerDeleteAccountCommand(program, context);
   registerImportCommands(program, context);
 
   try {
