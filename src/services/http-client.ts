@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { i18n } from '@/locales/i18n';
-import { toApiError } from '@/utils/api-error';
+import { ApiError, toApiError } from '@/utils/api-error';
 import { updateClockSkew } from './server-clock';
 import { getAdapters } from './service-adapters';
 
@@ -24,6 +24,10 @@ export async function sendRequest<TBody>(config: AxiosRequestConfig, accessToken
       baseURL: getAdapters().apiBaseUrl,
       headers: { ...config.headers, ...createRequestHeaders(accessToken) },
     });
+    // The API answers with a JSON object or with nothing; a captive portal answers with a page.
+    if (response.status !== 204 && typeof response.data !== 'object') {
+      throw new ApiError('no_connection', `Response of ${config.url} is not a JSON object`);
+    }
     updateClockSkew(response.headers.date);
     return response.data;
   } catch (error) {

@@ -3,11 +3,12 @@ import { getUserOutboxItems } from '@/stores/outbox.store';
 import { deleteUserPreferences } from '@/stores/preferences.store';
 import { requireUserId, setSessionUser } from '@/stores/session.store';
 import type { SignInRequest, SignUpRequest, User } from '@/types/api.types';
-import { logUnexpectedError } from '@/utils/logger';
+import { hasErrorCode } from '@/utils/api-error';
 import { requestApi } from './api';
 import { clearLocalSession, getActiveSession, startSession } from './local-session';
 import { discardOutboxItem } from './outbox.service';
 import { deletePhotos } from './photo.service';
+import { revokeSession } from './revocation';
 
 export async function signIn(body: SignInRequest): Promise<void> {
   await startSession(await requestApi('post', '/auth/login', { body }));
@@ -24,15 +25,11 @@ export async function fetchMe(signal?: AbortSignal): Promise<User> {
   return user;
 }
 
-/** Signs out on this device at once, also offline. Revoking the session removes its device. */
+/** Signs out on this device at once, also offline. */
 export async function signOut(): Promise<void> {
   const session = getActiveSession();
   if (!session) return;
-  const body = { refresh_token: session.tokens.refresh_token };
-  await Promise.all([
-    clearLocalSession(),
-    requestApi('post', '/auth/logout', { body }).catch(logUnexpectedError),
-  ]);
+  await Promise.all([clearLocalSession(), revokeSession(session.tokens.refresh_token)]);
 }
 
 async function deleteLocalUserData(userId: string): Promise<void> {
@@ -48,6 +45,12 @@ async function deleteLocalUserData(userId: string): Promise<void> {
 /** Deletes the account on the server, then everything that this device holds for it. */
 export async function deleteAccount(): Promise<void> {
   const userId = requireUserId();
-  await requestApi('delete', '/me');
+  try {
+    await requestApi('delete', '/me');
+  } catch (error) {
+    // The deletion itself ends the session: this is how a retry after a lost response fails.
+    if (hasErrorCode(error, 'session_ended')) await deleteLocalUserData(userId);
+    throw error;
+  }
   await Promise.all([clearLocalSession(), deleteLocalUserData(userId)]);
 }

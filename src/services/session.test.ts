@@ -6,6 +6,7 @@ import { getUserId, useSessionStore } from '@/stores/session.store';
 import { FakeProblem } from '../../dev/fake-api';
 import { pickPhotos, restartServices, submitReport } from '../../dev/fake-api/outbox-test-support';
 import { startTestServices } from '../../dev/fake-api/test-setup';
+import { waitUntil } from '../../dev/fake-api/wait-until';
 import { requestApi } from './api';
 import { addDraftPhotos } from './draft.service';
 import { readOfflineEntry, writeOfflineEntry } from './offline-cache';
@@ -156,7 +157,17 @@ describe('signOut', () => {
     await signOut();
 
     expect(getUserId()).toBeNull();
-    expect(adapters.tokenStorage.items.size).toBe(0);
+    expect(adapters.tokenStorage.items.has('pawflare.tokens')).toBe(false);
+  });
+
+  it('revokes the refresh token at the next launch after signing out offline', async () => {
+    api.failNext('post', '/auth/logout', 'no_response');
+    await signOut();
+
+    await restartServices(adapters);
+    await waitUntil(() => adapters.tokenStorage.items.size === 0);
+
+    expect(api.state.userIdsByRefreshToken.size).toBe(0);
   });
 
   it('clears cached server data', async () => {
@@ -209,6 +220,17 @@ describe('deleteAccount', () => {
     expect(JSON.stringify(entries)).not.toContain(user.id);
     expect(adapters.photoFiles.storedFiles.size).toBe(0);
     expect(adapters.tokenStorage.items.size).toBe(0);
+  });
+
+  it('deletes local data when a retry follows a lost response', async () => {
+    await createLocalData();
+    api.failNext('delete', '/me', 'lost_response');
+    await deleteAccount().catch(() => undefined);
+
+    await deleteAccount().catch(() => undefined);
+
+    expect(useOutboxStore.getState().items).toEqual([]);
+    expect(adapters.photoFiles.storedFiles.size).toBe(0);
   });
 
   it("keeps another user's outbox and drafts", async () => {

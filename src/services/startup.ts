@@ -10,6 +10,7 @@ import { restoreSession } from './local-session';
 import { restoreOfflineCache } from './offline-cache';
 import { deleteUnreferencedPhotos } from './photo-cleanup';
 import { connectQueryManagers } from './query-client';
+import { startRevocationRetries } from './revocation';
 import { setServiceAdapters } from './service-adapters';
 import { removeDraftsOfOutboxItems } from './submit.service';
 
@@ -28,6 +29,7 @@ async function runStartup(adapters: Adapters): Promise<void> {
   connectQueryManagers(adapters.connectivity);
   await Promise.all([...PERSISTED_STORES.map(hydrateStore), restoreOfflineCache()]);
   await restoreSession();
+  startRevocationRetries();
   await removeDraftsOfOutboxItems();
   await deleteUnreferencedPhotos();
   await adapters.notifications.configureChannels({
@@ -37,7 +39,7 @@ async function runStartup(adapters: Adapters): Promise<void> {
 }
 
 /**
- * Loads the device's state without any request. The app and the background task can share a
+ * Loads the device's state without waiting for the network. The app and the background task can share a
  * process, so a second call with the same `adapters` joins the first, unless that one failed.
  */
 export function startServices(adapters: Adapters): Promise<void> {
