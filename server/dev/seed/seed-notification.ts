@@ -29,6 +29,7 @@ export async function seedNotification(
       otherUsers.map((recipient) => ({
         event_id: event.id,
         user_id: userIds[recipient],
+        created_at: createdAt,
         read_at: action.ageMinutes > MAX_UNREAD_AGE_MINUTES ? createdAt : null,
       })),
     )

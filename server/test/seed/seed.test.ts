@@ -25,6 +25,23 @@ test('ranks all 12 demo users this month', async () => {
   expect(response.body.items).toHaveLength(12);
 });
 
+test('fills the inbox of the first login with unread notifications', async () => {
+  const { email, password } = TEST_LOGINS[0];
+  const { body: session } = await server.anonymous.post('/auth/login').send({ email, password });
+
+  const response = await server.anonymous
+    .get('/notifications')
+    .auth(session.access_token, { type: 'bearer' });
+
+  expect(response.body.unread_count).toBe(4);
+});
+
+test('queues three open moderation cases', async () => {
+  const moderator = await createTestUser(server, { role: 'moderator' });
+
+  expect((await moderator.get('/flags')).body.open_count).toBe(3);
+});
+
 test('adds nothing when it runs again', async () => {
   const reportIds = await listReportIds();
 
