@@ -21,6 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL
     );
     CREATE INDEX users_moderators ON users (id) WHERE role = 'moderator';
+    CREATE INDEX users_suspended ON users (id) WHERE suspended;
 
     -- The previous refresh token stays valid until the current one is used.
     CREATE TABLE sessions (

@@ -27,9 +27,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE notifications (
       event_id uuid NOT NULL REFERENCES notification_events ON DELETE CASCADE,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      -- A copy of the event's, so that one page of a large inbox is read without sorting it all.
+      created_at timestamptz NOT NULL,
       read_at timestamptz,
       PRIMARY KEY (event_id, user_id)
     );
-    CREATE INDEX ON notifications (user_id);
+    CREATE INDEX ON notifications (user_id, created_at, event_id);
   `.execute(database);
 }

@@ -28,6 +28,7 @@ export async function seedNotification(
     .values(
       otherUsers.map((recipient) => ({
         event_id: event.id,
+        created_at: createdAt,
         user_id: userIds[recipient],
         created_at: createdAt,
         read_at: action.ageMinutes > MAX_UNREAD_AGE_MINUTES ? createdAt : null,

@@ -104,6 +104,12 @@ describe('GET /notifications', () => {
     expect([first.unread_count, second.unread_count]).toEqual([25, 25]);
   });
 
+  it('counts unread notifications up to 100', async () => {
+    await Promise.all(Array.from({ length: 101 }, () => notifyRecipient()));
+
+    expect((await getInbox()).unread_count).toBe(100);
+  });
+
   it.each([
     ['es-UY,en;q=0.5', 'Este animal todavía necesita ayuda'],
     ['tr', 'Bu hayvanın hâlâ yardıma ihtiyacı var'],

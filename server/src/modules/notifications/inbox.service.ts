@@ -7,7 +7,7 @@ import { isNotBlockedBy } from '../visibility/visibility.js';
 import { selectNotificationEvents } from './notification-events.js';
 import { createMessage } from './notification-messages.js';
 import { INBOX_RETENTION_MS } from './notifications.jobs.js';
-import type { Notification } from './notifications.schemas.js';
+import { MAX_UNREAD_COUNT, type Notification } from './notifications.schemas.js';
 
 function selectInbox({ database, clock }: AppContext, userId: string) {
   const now = clock.now();
@@ -17,7 +17,7 @@ function selectInbox({ database, clock }: AppContext, userId: string) {
     .innerJoin('notifications', 'notifications.event_id', 'events.id')
     .select('notifications.read_at')
     .where('notifications.user_id', '=', userId)
-    .where('events.created_at', '>', addMilliseconds(now, -INBOX_RETENTION_MS))
+    .where('notifications.created_at', '>', addMilliseconds(now, -INBOX_RETENTION_MS))
     .where(isAbsentOrNotBlocked('events.actor_id'))
     .where(isAbsentOrNotBlocked('reports.owner_id'))
     .where(isAbsentOrNotBlocked('lost_pets.owner_id'));
@@ -29,12 +29,20 @@ export async function listInbox(
   { cursor, language }: { cursor: string | undefined; language: Language },
 ) {
   const inbox = selectInbox(context, userId);
+  const unreadRows = inbox
+    .clearSelect()
+    .select('events.id')
+    .where('notifications.read_at', 'is', null)
+    .limit(sql.lit(MAX_UNREAD_COUNT));
   const [page, { unread_count }] = await Promise.all([
-    paginateByTime(inbox, { cursor, timeColumn: 'events.created_at', idColumn: 'events.id' }),
-    inbox
-      .clearSelect()
+    paginateByTime(inbox, {
+      cursor,
+      timeColumn: 'notifications.created_at',
+      idColumn: 'notifications.event_id',
+    }),
+    context.database
+      .selectFrom(unreadRows.as('unread'))
       .select(sql<number>`count(*)::integer`.as('unread_count'))
-      .where('notifications.read_at', 'is', null)
       .executeTakeFirstOrThrow(),
   ]);
   const items = page.rows.map((row): Notification => ({

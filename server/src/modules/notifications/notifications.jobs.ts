@@ -85,7 +85,7 @@ export const alertNearbyUsersJob = defineJob<{ eventId: string }>({
     const devices = await listNearbyDevices(context.database, event);
     for (const batch of createBatches(devices)) {
       const userIds = batch.devices.map((device) => device.user_id);
-      await addToInboxes(context.database, eventId, userIds);
+      await addToInboxes(context.database, event, userIds);
       await sendBatchOrEnqueueRetry(context, event, batch);
     }
   },

@@ -8,6 +8,8 @@ import {
 } from '../../http/common.schemas.js';
 import { defineOperation } from '../../http/operation.js';
 
+export const MAX_UNREAD_COUNT = 100;
+
 export const notificationTypeSchema = z
   .enum([
     'report_nearby',
@@ -62,7 +64,7 @@ export const listNotificationsOperation = defineOperation({
   query: cursorQuerySchema,
   responses: {
     200: createListSchema(notificationSchema)
-      .extend({ unread_count: countSchema })
+      .extend({ unread_count: countSchema.describe(`Counted up to ${MAX_UNREAD_COUNT}`) })
       .meta({ id: 'NotificationList' }),
   },
 });

@@ -57,10 +57,17 @@ export async function notifyUsers(
     .execute();
   if (recipients.length === 0) return;
 
-  const eventId = await insertEvent(transaction, notification, context.clock.now());
+  const now = context.clock.now();
+  const eventId = await insertEvent(transaction, notification, now);
   await transaction
     .insertInto('notifications')
-    .values(recipients.map((recipient) => ({ event_id: eventId, user_id: recipient.id })))
+    .values(
+      recipients.map((recipient) => ({
+        event_id: eventId,
+        user_id: recipient.id,
+        created_at: now,
+      })),
+    )
     .execute();
   await enqueueJob(transaction, pushNotificationJob, { eventId });
 }

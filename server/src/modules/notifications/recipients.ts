@@ -75,12 +75,12 @@ export function listInboxDevices(
 /** Skips users who already have the row, and those deleted since they were selected. */
 export async function addToInboxes(
   database: Database,
-  eventId: string,
+  event: NotificationEvent,
   userIds: string[],
 ): Promise<void> {
   await sql`
-    INSERT INTO notifications (event_id, user_id)
-    SELECT ${eventId}, id FROM users WHERE id = ANY(${userIds})
+    INSERT INTO notifications (event_id, created_at, user_id)
+    SELECT ${event.id}, ${event.created_at}, id FROM users WHERE id = ANY(${userIds})
     ON CONFLICT DO NOTHING
   `.execute(database);
 }
