@@ -22,7 +22,7 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/dev/testing/library-mocks.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/reset-storage.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/test-setup.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/dev/testing/empty-module.js',
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { PHONE_VIEWPORT } from './open-phone';
 import type { Phone } from './phone';
+import { SCENE_LANGUAGE } from './translation';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -16,7 +17,6 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 /** Longer than the app's transitions and debounce intervals. */
 const SETTLE_DURATION_MS = 400;
 
-export const SCENE_LANGUAGE = process.env.SCENE_LANGUAGE ?? 'en';
 export const SCENE_TEXT_SCALE = Number(process.env.SCENE_TEXT_SCALE ?? 1);
 const variantFilter = new RegExp(process.env.SCENE_VARIANTS ?? '');
 
@@ -66,4 +66,5 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
 
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_VIEWPORT);
+  await waitUntilSettled(phone);
 }

@@ -3,5 +3,6 @@ export { offsetCoordinate } from '@/utils/geo';
 export { DEMO_POSITION } from '../../dev/fakes/fake-device';
 export { test } from './fixtures';
 export type { Phone } from './phone';
-export { scene, t } from './scenes';
+export { scene } from './scenes';
+export { t } from './translation';
 export type { TestUser } from './test-user';

@@ -1,6 +1,7 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
 import type { FakeDeviceState } from '../../dev/fakes/fake-device';
 import type {} from '../../dev/preview/preview-controls';
+import { t } from './translation';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 
@@ -52,6 +53,24 @@ export class Phone {
     };
     await expect.poll(findId, { message: `a notification matching ${text}` }).toBeDefined();
     await this.page.evaluate((id) => window.previewControls!.tapNotification(id!), await findId());
+  }
+
+  /** Opens a report or notice from the Map tab's list, by a part of its card's label. */
+  async openFromMap(text: RegExp | string): Promise<void> {
+    const expandButton = this.page.getByRole('button', { name: t('map:sheet.expand') });
+    const collapseButton = this.page.getByRole('button', { name: t('map:sheet.collapse') });
+    await expect(expandButton.or(collapseButton)).toBeVisible();
+    if (await expandButton.isVisible()) await expandButton.click();
+    await expect(collapseButton).toBeVisible();
+
+    // The list is virtualized, so a distant card exists only after scrolling.
+    const card = this.page.getByTestId('map-list').getByRole('button', { name: text }).first();
+    await expect(async () => {
+      if ((await card.count()) === 0) {
+        await this.page.getByTestId('map-list').getByRole('button').last().scrollIntoViewIfNeeded();
+      }
+      await card.click({ timeout: 5000 });
+    }).toPass({ timeout: 40_000 });
   }
 
   runBackgroundTask(): Promise<void> {

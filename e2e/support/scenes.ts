@@ -1,22 +1,9 @@
-import { createInstance } from 'i18next';
-import { resources } from '@/locales';
-import { captureScreen, SCENE_LANGUAGE, SCENE_TEXT_SCALE } from './capture-screen';
+import { captureScreen, SCENE_TEXT_SCALE } from './capture-screen';
 import { test } from './fixtures';
 import type { Phone } from './phone';
+import { SCENE_LANGUAGE } from './translation';
 
 const LOCALE_REGIONS: Record<string, string> = { tr: 'TR' };
-
-const i18n = createInstance();
-void i18n.init({
-  resources,
-  lng: SCENE_LANGUAGE,
-  defaultNS: 'common',
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
-
-/** The app's text in `SCENE_LANGUAGE`, so that a scene's locators work in every language. */
-export const { t } = i18n;
 
 /** A test that starts from the demo data and saves screenshots. */
 export const scene = test.extend<{ capture: (phone: Phone, name: string) => Promise<void> }>({

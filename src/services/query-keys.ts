@@ -10,6 +10,7 @@ export const queryKeys = {
   mapPins: (params: object) => ['map', 'pins', params],
   mapItems: (params: object) => ['map', 'items', params],
   nearbyReports: (params: object) => ['map', 'nearby', params],
+  mapNearby: ['map', 'nearby'],
   reports: ['reports'],
   report: (reportId: string) => ['reports', reportId],
   reportNotes: (reportId: string) => ['reports', reportId, 'notes'],

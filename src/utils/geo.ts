@@ -4,7 +4,7 @@ import type { BoundingBox, Coordinate } from '@/types/geo.types';
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const METERS_PER_LATITUDE_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 /** Six decimals resolve about 0.1 m. */
-const BBOX_DECIMAL_COUNT = 6;
+const DEGREE_DECIMAL_COUNT = 6;
 
 function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -57,16 +57,26 @@ export function offsetCoordinate(
   });
 }
 
-/** The box that encloses the circle of `radiusMeters` around `center`. */
-export function createBoundingBox(center: Coordinate, radiusMeters: number): BoundingBox {
-  const latitudeOffset = radiusMeters / METERS_PER_LATITUDE_DEGREE;
-  const longitudeOffset = latitudeOffset / Math.cos(convertToRadians(center.lat));
+/** The east edge as a value that is never less than the west edge. */
+function unwrapEast({ west, east }: BoundingBox): number {
+  return east < west ? east + 360 : east;
+}
+
+/** Moves each edge outwards by `marginMeters`, measured at the box's middle latitude. */
+export function expandBoundingBox(box: BoundingBox, marginMeters: number): BoundingBox {
+  const latitudeOffset = marginMeters / METERS_PER_LATITUDE_DEGREE;
+  const longitudeOffset = latitudeOffset / Math.cos(convertToRadians((box.south + box.north) / 2));
   return normalizeBoundingBox({
-    west: center.lng - longitudeOffset,
-    south: center.lat - latitudeOffset,
-    east: center.lng + longitudeOffset,
-    north: center.lat + latitudeOffset,
+    west: box.west - longitudeOffset,
+    south: box.south - latitudeOffset,
+    east: unwrapEast(box) + longitudeOffset,
+    north: box.north + latitudeOffset,
   });
+}
+
+/** The box that encloses the circle of `radiusMeters` around the coordinate. */
+export function createBoundingBox({ lat, lng }: Coordinate, radiusMeters: number): BoundingBox {
+  return expandBoundingBox({ west: lng, south: lat, east: lng, north: lat }, radiusMeters);
 }
 
 export function containsCoordinate(box: BoundingBox, { lat, lng }: Coordinate): boolean {
@@ -78,5 +88,26 @@ export function containsCoordinate(box: BoundingBox, { lat, lng }: Coordinate): 
 
 /** The API's `bbox` query parameter. */
 export function serializeBoundingBox({ west, south, east, north }: BoundingBox): string {
-  return [west, south, east, north].map((edge) => edge.toFixed(BBOX_DECIMAL_COUNT)).join(',');
+  return [west, south, east, north].map((edge) => edge.toFixed(DEGREE_DECIMAL_COUNT)).join(',');
+}
+
+/** Rounds to multiples of `stepDegrees`, so that a small movement leaves a query key unchanged. */
+export function roundCoordinate({ lat, lng }: Coordinate, stepDegrees: number): Coordinate {
+  const round = (degrees: number) =>
+    Number((Math.round(degrees / stepDegrees) * stepDegrees).toFixed(DEGREE_DECIMAL_COUNT));
+  return { lat: round(lat), lng: round(lng) };
+}
+
+/** Expands `box` to a grid whose cells are up to half its size, so that nearby boxes give the same result. */
+export function expandToGrid(box: BoundingBox): BoundingBox {
+  const { west, south, north } = box;
+  const unwrappedEast = unwrapEast(box);
+  const span = Math.max(unwrappedEast - west, north - south, 10 ** -DEGREE_DECIMAL_COUNT);
+  const cellSize = 2 ** Math.floor(Math.log2(span / 2));
+  return normalizeBoundingBox({
+    west: Math.floor(west / cellSize) * cellSize,
+    south: Math.floor(south / cellSize) * cellSize,
+    east: Math.ceil(unwrappedEast / cellSize) * cellSize,
+    north: Math.ceil(north / cellSize) * cellSize,
+  });
 }

@@ -1,3 +1,0 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-beforeEach(() => AsyncStorage.clear());
