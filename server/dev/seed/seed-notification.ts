@@ -30,7 +30,6 @@ export async function seedNotification(
         event_id: event.id,
         created_at: createdAt,
         user_id: userIds[recipient],
-        created_at: createdAt,
         read_at: action.ageMinutes > MAX_UNREAD_AGE_MINUTES ? createdAt : null,
       })),
     )
