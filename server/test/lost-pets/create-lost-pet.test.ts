@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/clock.js';
 import { RATE_LIMITS } from '../../src/modules/rate-limits/rate-limits.service.js';
@@ -10,8 +9,8 @@ import {
   listNotificationTypes,
   listPinIds,
   TEST_BBOX,
-  TEST_POSITION,
 } from '../support/actions.js';
+import { registerDevice } from '../support/devices.js';
 import { openEventStream } from '../support/event-stream.js';
 import { uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
@@ -27,11 +26,6 @@ beforeEach(async () => {
 
 async function postLostPet(overrides) {
   return owner.post('/lostpets').send(await buildLostPetRequest(owner, overrides));
-}
-
-async function registerDevice(user, preferences) {
-  const device = { push_token: randomUUID(), ...TEST_POSITION, alerts_on: true, ...preferences };
-  await user.put(`/devices/${randomUUID()}`).send(device).expect(200);
 }
 
 test('shows the notice and its contact note to other users', async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/clock.js';
 import { hideLostPet } from '../../src/modules/lost-pets/lost-pet-moderation.js';
@@ -12,10 +11,10 @@ import {
   createReport,
   createSighting,
   runInTransaction,
-  TEST_POSITION,
 } from '../support/actions.js';
 import { uploadPhoto } from '../support/photos.js';
-import { startTestServer, TEST_START_TIME } from '../support/test-server.js';
+import { insertReports } from '../support/reports.js';
+import { startTestServer } from '../support/test-server.js';
 import { createTestUser } from '../support/test-user.js';
 
 const server = await startTestServer();
@@ -128,18 +127,7 @@ test('keeps an active notice of any age', async () => {
 });
 
 test('deletes a backlog of several batches when two runs overlap', async () => {
-  const reports = Array.from({ length: 450 }, () => ({
-    owner_id: owner.id,
-    client_uuid: randomUUID(),
-    need: 'health',
-    description: 'Limping cat by the bakery',
-    is_emergency: false,
-    ...TEST_POSITION,
-    observed_at: TEST_START_TIME,
-    created_at: TEST_START_TIME,
-    last_activity_at: TEST_START_TIME,
-  }));
-  await server.database.insertInto('reports').values(reports).execute();
+  await insertReports(server, owner, Array(450).fill({}));
   server.clock.advance(20 * DAY_MS);
 
   await Promise.all([server.runPeriodicJobs(), server.runPeriodicJobs()]);

@@ -11,7 +11,10 @@ import type { Notification } from '../../src/modules/notifications/notifications
 import type { Report } from '../../src/modules/reports/reports.schemas.js';
 import type { Sighting } from '../../src/modules/sightings/sightings.schemas.js';
 import { uploadPhoto } from './photos.js';
+import { postReport } from './reports.js';
 import type { TestUser } from './test-user.js';
+
+export { blockUser } from './blocks.js';
 
 export const TEST_POSITION = { lat: -34.906, lng: -56.176 };
 export const TEST_BBOX = '-56.2,-34.92,-56.15,-34.89';
@@ -20,21 +23,12 @@ interface Item {
   id: string;
 }
 
-export async function createReport(owner: TestUser, overrides: object = {}): Promise<Report> {
-  const storageKey = await uploadPhoto(owner);
-  const response = await owner
-    .post('/reports')
-    .send({
-      client_uuid: randomUUID(),
-      need: 'health',
-      description: 'Limping cat by the bakery',
-      is_emergency: false,
-      ...TEST_POSITION,
-      storage_keys: [storageKey],
-      ...overrides,
-    })
-    .expect(201);
-  return response.body as Report;
+export function createReport(owner: TestUser, overrides: object = {}): Promise<Report> {
+  return postReport(owner, {
+    description: 'Limping cat by the bakery',
+    ...TEST_POSITION,
+    ...overrides,
+  });
 }
 
 export async function getReport(viewer: TestUser, report: Item): Promise<Report> {
@@ -89,10 +83,6 @@ export function postSighting(reporter: TestUser, lostPet: Item, overrides: objec
 
 export async function createSighting(reporter: TestUser, lostPet: Item, overrides: object = {}) {
   return (await postSighting(reporter, lostPet, overrides).expect(201)).body as Sighting;
-}
-
-export async function blockUser(blocker: TestUser, blocked: Item): Promise<void> {
-  await blocker.post('/blocks').send({ blocked_id: blocked.id }).expect(201);
 }
 
 export async function getPoints(user: TestUser): Promise<number> {
