@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { DB } from './database.generated.js';
+import { createPreparedPool } from './prepared-pool.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -25,5 +26,5 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
 /** `destroy()` on the result also ends the pool. */
 export function createDatabase(urlOrPool: string | pg.Pool): Database {
   const pool = typeof urlOrPool === 'string' ? createPool(urlOrPool) : urlOrPool;
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool: createPreparedPool(pool) }) });
 }

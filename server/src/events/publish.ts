@@ -32,7 +32,7 @@ async function createItemEvents(
 
 function createChangePublisher(layer: MapLayer) {
   return async (
-    context: AppContext,
+    context: Pick<AppContext, 'clock'>,
     transaction: Database,
     ids: readonly string[],
     previousPosition?: Coordinate,
@@ -72,7 +72,7 @@ export async function publishAccountChange(transaction: Database, userId: string
 
 /** Call before deleting the user: closes their streams and removes their content from others'. */
 export async function publishAccountDeletion(
-  context: AppContext,
+  context: Pick<AppContext, 'clock'>,
   transaction: Database,
   userId: string,
 ): Promise<void> {
