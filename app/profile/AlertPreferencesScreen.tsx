@@ -18,14 +18,6 @@ export function AlertPreferencesScreen() {
   return (
     <ScrollScreen header={<Header title={t('alerts.title')} />}>
       <RadiusDiagram preferences={preferences} />
-      {hasSyncFailed && (
-        <Banner
-          isAlert
-          icon="cloud-offline"
-          title={t('alerts.unsyncedTitle')}
-          message={t('alerts.unsyncedMessage')}
-        />
-      )}
       <Card className="p-1">
         <SwitchRow
           icon="notifications-outline"
@@ -35,6 +27,14 @@ export function AlertPreferencesScreen() {
           onValueChange={setAlertsOn}
         />
       </Card>
+      {hasSyncFailed && (
+        <Banner
+          isAlert
+          icon="cloud-offline"
+          title={t('alerts.unsyncedTitle')}
+          message={t('alerts.unsyncedMessage')}
+        />
+      )}
       {alertsOn ? (
         <>
           <NotificationPermissionBanner />

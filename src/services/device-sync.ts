@@ -23,7 +23,7 @@ interface Registration {
 }
 
 /** The latest fix, or the chosen city's centre while location is not granted. */
-export function getOwnPosition(): Coordinate | null {
+function getOwnPosition(): Coordinate | null {
   const { permission, latestFix } = useLocationStore.getState();
   if (permission === null) return null;
   return permission.status === 'granted' ? latestFix : getPreferences().city;

@@ -51,6 +51,7 @@ export async function markNotificationsRead(ids?: string[]): Promise<void> {
 }
 
 function handleMessage(message: PushMessage): void {
+  if (isNotificationShown(String(message.data.id))) return;
   // Besides the inbox, a notification can mean new points, a new status or a new flag.
   for (const queryKey of [queryKeys.notifications, queryKeys.me, queryKeys.flags]) {
     void queryClient.invalidateQueries({ queryKey });
