@@ -50,6 +50,19 @@ export class TestApi {
     return this.signIn(data.email, data.password);
   }
 
+  /** Has a new moderator flag and suspend `user`. */
+  async suspendUser({ id }: TestUser): Promise<void> {
+    const moderator = await this.createUser({ role: 'moderator' });
+    await moderator.request('post', '/flags', {
+      target_type: 'user',
+      target_id: id,
+      reason: 'spam',
+    });
+    const { items } = await moderator.request('get', '/flags');
+    const flag = items.find(({ target_id }: { target_id: string }) => target_id === id);
+    await moderator.request('post', `/flags/${flag.id}/resolve`, { action: 'suspend' });
+  }
+
   /** Signs in an existing user, such as one of the demo data's test logins. */
   signIn(email: string, password: string = TEST_PASSWORD): Promise<TestUser> {
     return TestUser.signIn(this.http, { email, password });

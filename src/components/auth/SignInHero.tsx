@@ -12,11 +12,14 @@ import { gradients, WHITE } from '@/theme';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
+/** The streets fade into this colour, which also fills the status bar. */
+const [TOP_COLOR] = gradients.brand;
+
 const PINS = [
   { variant: 'food_water', className: 'absolute left-[4%] top-[16%]' },
   { variant: 'lost_pet', className: 'absolute right-[4%] top-[6%]' },
-  { variant: 'health', className: 'absolute -bottom-2 left-[7%]' },
-  { variant: 'helped', className: 'absolute -bottom-1 right-[7%]' },
+  { variant: 'health', className: 'absolute bottom-0 left-[7%]' },
+  { variant: 'helped', className: 'absolute bottom-1.5 right-[7%]' },
 ] as const;
 
 /** The artwork above the sign-in sheet, which overlaps its last 28 pt. */
@@ -38,6 +41,11 @@ export function SignInHero() {
         <SvgBackdrop
           markup={`<g opacity="0.05">${drawStreets(WHITE)}</g>`}
           size={NEIGHBORHOOD_SIZE}
+        />
+        <Gradient
+          colors={[TOP_COLOR, `${TOP_COLOR}00`]}
+          end={{ x: 0, y: 1 }}
+          className="absolute inset-x-0 top-0 h-2/3"
         />
         {pins.map(({ variant, className }) => (
           <View key={variant} className={className}>

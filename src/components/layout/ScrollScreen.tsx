@@ -8,7 +8,10 @@ import { mergeClassNames } from '@/utils/class-names';
 /** Above this share of the window's height, a header or footer scrolls with the content. */
 const MAX_PINNED_HEIGHT_RATIO = 0.3;
 
-interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+interface ScrollScreenProps extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'scrollEnabled' | 'onScroll' | 'scrollEventThrottle'
+> {
   header?: ReactNode;
   /** Usually a `BottomBar`. It rises with the keyboard. */
   footer?: ReactNode;

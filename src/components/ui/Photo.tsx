@@ -28,10 +28,19 @@ function createImageSource(source: PhotoSource, size: PhotoProps['size']) {
   return { uri: resolvePhotoUrl(url), cacheKey: `${source.id}-${size}` };
 }
 
-export function Photo({ source, label, size = 'full', contentFit, className, style }: PhotoProps) {
+export function Photo({
+  source,
+  label,
+  size = 'full',
+  contentFit = 'cover',
+  className,
+  style,
+}: PhotoProps) {
   const { t } = useTranslation();
   const [failedUri, setFailedUri] = useState<string>();
   const imageSource = source ? createImageSource(source, size) : undefined;
+  // A list has usually cached the thumbnail, so it shows at once while the full size loads.
+  const hasThumbnail = source && 'id' in source && size === 'full';
   const isAvailable = imageSource !== undefined && imageSource.uri !== failedUri;
 
   return (
@@ -53,6 +62,8 @@ export function Photo({ source, label, size = 'full', contentFit, className, sty
         <Image
           alt=""
           source={imageSource}
+          placeholder={hasThumbnail ? createImageSource(source, 'thumbnail') : undefined}
+          placeholderContentFit={contentFit}
           recyclingKey={imageSource.cacheKey}
           contentFit={contentFit}
           transition={150}

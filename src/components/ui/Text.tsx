@@ -8,7 +8,7 @@ const getTextClassNames = cva('min-w-0 shrink', {
   variants: {
     variant: {
       display: 'font-extrabold text-display tracking-[-0.8px]',
-      title: 'font-extrabold text-title tracking-[-0.6px]',
+      title: 'font-extrabold text-title tracking-[-0.4px]',
       heading: 'font-bold text-heading tracking-[-0.2px]',
       subheading: 'font-bold text-large',
       large: 'font-normal text-large',

@@ -8,6 +8,8 @@ const AnimatedRipple = Animated.createAnimatedComponent(TouchableRipple);
 
 const PRESSED_SCALE = 0.97;
 const SPRING = { damping: 20, stiffness: 400, mass: 0.6 };
+/** Under a mouse pointer, Paper would replace the control's background with its own grey. */
+const NO_HOVER_FILL = { backgroundColor: '' };
 
 export interface TouchableProps extends Pick<
   PressableProps,
@@ -43,7 +45,7 @@ export function Touchable({ label, onPress, style, children, ...props }: Touchab
       onPress={() => onPress()}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[style, animatedStyle]}
+      style={[NO_HOVER_FILL, style, animatedStyle]}
       {...props}
     >
       <>{children}</>
