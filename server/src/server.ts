@@ -52,7 +52,7 @@ export function installProcessHandlers(logger: Logger, stop: () => Promise<void>
   process.on('SIGTERM', shutDown);
 
   // graphile-worker does not await the query that records a job's result. If that query fails,
-  // the job stays locked until releaseAbandonedJobs frees it.
+  // the job stays locked until jobs/queue-maintenance.ts releases it.
   process.on('unhandledRejection', (reason) => {
     if (!isDatabaseUnavailable(reason)) throw reason;
     logger.error({ err: reason }, 'background query failed');

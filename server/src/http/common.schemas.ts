@@ -48,9 +48,17 @@ export const countSchema = z.int().min(0);
 export const idParamsSchema = z.object({ id: uuidSchema });
 export const cursorQuerySchema = z.object({ cursor: z.string().max(200).optional() });
 
+/**
+ * A stored coordinate such as 5e-324 makes the areas in a GiST index underflow, after which
+ * PostgreSQL refuses other inserts too. 1e-9 degrees is 0.1 mm.
+ */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < 1e-9 ? 0 : degrees;
+}
+
 export const positionShape = {
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: z.number().min(-90).max(90).overwrite(flushToZero),
+  lng: z.number().min(-180).max(180).overwrite(flushToZero),
 };
 
 export const positionQueryShape = {

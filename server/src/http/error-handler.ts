@@ -6,19 +6,14 @@ import { ProblemError } from './problem.js';
 import { sendJson } from './send-json.js';
 
 /** Express and its body parser mark a client's fault with a 4xx `status`. */
-function getClientErrorStatus(error: unknown): number | null {
+function isClientError(error: unknown): boolean {
   const status = error instanceof Error && 'status' in error ? Number(error.status) : NaN;
-  return status >= 400 && status < 500 ? status : null;
+  return status >= 400 && status < 500;
 }
 
 function convertToProblem(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
-
-  const clientErrorStatus = getClientErrorStatus(error);
-  if (clientErrorStatus === 413) {
-    return new ProblemError('payload_too_large', 'JSON body must not exceed 32 KB');
-  }
-  if (clientErrorStatus) {
+  if (isClientError(error)) {
     return new ProblemError('invalid_input', 'the URL or the JSON body is malformed');
   }
   if (isForeignKeyViolation(error)) {

@@ -3,6 +3,7 @@ import { json, type Express, type RequestHandler } from 'express';
 import type { AppContext } from '../context.js';
 import { createReadLimiter, type ReadLimiter } from '../modules/rate-limits/read-limiter.js';
 import { assertAccess, authenticateUser } from './authentication.js';
+import { readBodyWithinLimit } from './body-limit.js';
 import type { Route } from './route.js';
 import { sendJson } from './send-json.js';
 import { parseInput } from './validation.js';
@@ -26,7 +27,11 @@ function createRequestHandler(
       assertAccess(user, operation.access);
       if (operation.method === 'get') consumeRead(user.id);
     }
-    if (jsonBodySchema) await readJsonBody(request, response);
+    if (jsonBodySchema) {
+      await readBodyWithinLimit(request, MAX_JSON_BODY_BYTES, () =>
+        readJsonBody(request, response),
+      );
+    }
 
     const result = await route.handler({
       context,

@@ -1,11 +1,26 @@
 import { sql } from 'kysely';
+import type pg from 'pg';
 import type { Database } from '../db/database.js';
 import { definePeriodicJob } from './job.js';
 
 /**
- * graphile-worker keeps a dead worker's locks for four hours. A live worker names its LISTEN
- * connection after its id, so a lock without such a connection belongs to a dead process. The
- * age limit covers a host that vanished without closing its connections.
+ * Names a worker's LISTEN connection after the worker. After a reconnect it also releases the
+ * worker's jobs, because the results of those that ended during the outage were not stored.
+ */
+export async function registerWorkerConnection(
+  client: pg.ClientBase,
+  workerId: string,
+  { isReconnect }: { isReconnect: boolean },
+): Promise<void> {
+  await client.query(`SELECT set_config('application_name', $1, false)`, [workerId]);
+  if (isReconnect)
+    await client.query('SELECT graphile_worker.force_unlock_workers($1)', [[workerId]]);
+}
+
+/**
+ * graphile-worker keeps a dead worker's locks for four hours. A lock whose worker has no
+ * registered connection belongs to a dead process. The age limit covers a host that vanished
+ * without closing its connections.
  */
 export async function releaseAbandonedJobs(database: Database): Promise<void> {
   await sql`

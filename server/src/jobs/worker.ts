@@ -3,7 +3,7 @@ import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'g
 import type { AppContext } from '../context.js';
 import { createPool } from '../db/database.js';
 import { jobs, periodicJobs } from './job-list.js';
-import { releaseAbandonedJobs } from './queue-maintenance.js';
+import { registerWorkerConnection, releaseAbandonedJobs } from './queue-maintenance.js';
 
 const JOB_CONCURRENCY = 4;
 const ABANDONED_JOB_CHECK_INTERVAL_MS = 5000;
@@ -35,12 +35,12 @@ export async function startJobWorker(context: AppContext): Promise<JobWorker> {
   const logError = (error: unknown) => context.logger.error({ err: error }, 'job queue error');
   const pool = createPool(context.config.databaseUrl, { max: JOB_CONCURRENCY });
   const events: WorkerEvents = new EventEmitter();
-  // releaseAbandonedJobs recognizes a live worker by this name. 'drain' follows the LISTEN query.
+  let isReconnect = false;
   events.on('pool:listen:success', ({ workerPool, client }) => {
+    // 'drain' follows the library's LISTEN query.
     client.once('drain', () => {
-      client
-        .query(`SELECT set_config('application_name', $1, false)`, [workerPool.id])
-        .catch(logError);
+      registerWorkerConnection(client, workerPool.id, { isReconnect }).catch(logError);
+      isReconnect = true;
     });
   });
 

@@ -83,3 +83,9 @@ test('returns 400 for lat without lng', async () => {
 
   expect(response.body.errors).toHaveProperty('lat');
 });
+
+test('stores a subnormal coordinate as zero', async () => {
+  await putDevice(await createTestUser(server), { lat: 5e-324, lng: -1e-200 }).expect(200);
+
+  expect(await listDevices()).toMatchObject([{ last_lat: 0, last_lng: 0 }]);
+});

@@ -12,6 +12,23 @@ const passwordHash = await hashPassword(TEST_PASSWORD);
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
+function createSenders(url: string, createAccessToken: () => string) {
+  const createSender = (method: 'get' | 'post' | 'put' | 'patch' | 'delete') => (path: string) =>
+    supertest(url)[method](path).auth(createAccessToken(), { type: 'bearer' });
+  return {
+    get: createSender('get'),
+    post: createSender('post'),
+    put: createSender('put'),
+    patch: createSender('patch'),
+    delete: createSender('delete'),
+  };
+}
+
+/** The same user and session, sending requests to another server process. */
+export function connectUser(user: TestUser, { url }: { url: string }): TestUser {
+  return { ...user, ...createSenders(url, user.createAccessToken) };
+}
+
 /** Inserts a signed-in user. Each request gets a new token, so advancing the clock is safe. */
 export async function createTestUser(
   { context, url }: { context: AppContext; url: string },
@@ -31,18 +48,12 @@ export async function createTestUser(
     .executeTakeFirstOrThrow();
   const session = await createSession(context, context.database, user.id);
   const createAccessToken = () => context.accessTokens.sign(session);
-  const createSender = (method: 'get' | 'post' | 'put' | 'patch' | 'delete') => (path: string) =>
-    supertest(url)[method](path).auth(createAccessToken(), { type: 'bearer' });
 
   return {
     ...user,
     sessionId: session.sessionId,
     refreshToken: session.refreshToken,
     createAccessToken,
-    get: createSender('get'),
-    post: createSender('post'),
-    put: createSender('put'),
-    patch: createSender('patch'),
-    delete: createSender('delete'),
+    ...createSenders(url, createAccessToken),
   };
 }

@@ -2,7 +2,10 @@ import type { AppContext } from '../../context.js';
 import { publishAccountDeletion } from '../../events/publish.js';
 
 /** Foreign keys remove or anonymize the user's rows, and a job deletes the photo files. */
-export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
+export async function deleteAccount(
+  context: Pick<AppContext, 'database' | 'clock'>,
+  userId: string,
+): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
     // The lock makes the user's concurrent writes finish first or fail, so none escapes the events.
     await transaction

@@ -1,0 +1,27 @@
+import type { IncomingMessage } from 'node:http';
+import { ProblemError } from './problem.js';
+
+/**
+ * Runs `readBody`, and rejects as soon as the body is known to exceed `maxBytes`. The body parsers
+ * enforce their limits too, but report them only after the client has sent everything.
+ */
+export function readBodyWithinLimit(
+  request: IncomingMessage,
+  maxBytes: number,
+  readBody: () => Promise<unknown>,
+): Promise<unknown> {
+  const createProblem = () =>
+    new ProblemError('payload_too_large', `body must not exceed ${maxBytes} bytes`);
+  if (Number(request.headers['content-length']) > maxBytes) return Promise.reject(createProblem());
+
+  return new Promise((resolve, reject) => {
+    readBody().then(resolve, reject);
+    let receivedBytes = 0;
+    request.on('data', function countChunk(chunk: Buffer) {
+      receivedBytes += chunk.length;
+      if (receivedBytes <= maxBytes) return;
+      request.off('data', countChunk);
+      reject(createProblem());
+    });
+  });
+}
