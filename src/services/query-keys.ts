@@ -19,6 +19,7 @@ export const queryKeys = {
   sightings: (lostPetId: string) => ['lostPets', lostPetId, 'sightings'],
   notifications: ['notifications'],
   notificationPermission: ['notificationPermission'],
+  cameraPermission: ['cameraPermission'],
   leaderboards: ['leaderboard'],
   leaderboard: (period: string) => ['leaderboard', period],
   places: (params: object) => ['places', params],

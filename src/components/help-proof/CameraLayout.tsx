@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OverlayLabel } from '@/components/detail/OverlayLabel';
+import { Icon, IconButton, SheetHandle, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { radii } from '@/theme';
+
+/** Fits the close button above the sheet, which scrolls when it needs more room. */
+const MIN_VIEWFINDER_HEIGHT = 60;
+
+interface CameraLayoutProps {
+  /** Null shows a placeholder. */
+  camera: ReactNode;
+  children: ReactNode;
+}
+
+/** The viewfinder above a sheet that is as tall as its content. */
+export function CameraLayout({ camera, children }: CameraLayoutProps) {
+  const { t } = useTranslation(['helpProof', 'common']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View className="flex-1 bg-black">
+      <StatusBar style="light" />
+      <View
+        className="flex-1"
+        style={{ minHeight: insets.top + MIN_VIEWFINDER_HEIGHT + radii.sheet }}
+      >
+        {camera}
+        <View
+          className="flex-row items-center justify-between gap-3 px-4"
+          style={{ paddingTop: insets.top + 8 }}
+        >
+          <IconButton
+            variant="overlay"
+            icon="close"
+            label={t('common:actions.close')}
+            onPress={navigation.goBack}
+          />
+          {!isLargeText && <OverlayLabel icon="lock-closed" text={t('privacy')} />}
+        </View>
+        {!camera && (
+          <View className="flex-1 items-center justify-center overflow-hidden pb-7 opacity-40">
+            {!isLargeText && <Icon name="camera-outline" size={64} tone="white" />}
+          </View>
+        )}
+      </View>
+      <View
+        className="shrink overflow-hidden rounded-t-sheet bg-background"
+        style={{ marginTop: -radii.sheet }}
+      >
+        <SheetHandle />
+        <ScrollView alwaysBounceVertical={false} className="grow-0">
+          <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
+            {children}
+            {isLargeText && (
+              <Text variant="caption" tone="muted">
+                {t('privacy')}
+              </Text>
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { Trans, useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Countdown, Icon, Text } from '@/components/ui';
+import { useBackToMap } from '@/hooks/detail/useBackToMap';
+import { useSessionStore } from '@/stores/session.store';
+import type { ReportCard } from '@/types/api.types';
+import type { ClaimOutcome } from '@/utils/claim-outcome';
+
+import { BadgeProgressList } from './BadgeProgressList';
+import { OutcomeLayout } from './OutcomeLayout';
+
+export function ClaimOutcomeView({
+  report,
+  outcome,
+}: {
+  report: ReportCard;
+  outcome: ClaimOutcome;
+}) {
+  const { t } = useTranslation(['helpProof', 'report']);
+  const navigation = useNavigation();
+  const returnToMap = useBackToMap();
+  const firstName = useSessionStore((state) => state.user?.first_name ?? '');
+  const name = report.owner.first_name;
+  const mapAction = { label: t('report:backToMap'), onPress: returnToMap };
+
+  if (outcome.kind === 'approved') {
+    const countdown = report.status === 'helped' && report.expires_at !== null && (
+      <Trans
+        t={t}
+        i18nKey="verified.countdown"
+        components={{ timer: <Countdown endsAt={report.expires_at} variant="subheading" /> }}
+      />
+    );
+    return (
+      <OutcomeLayout
+        icon="checkmark"
+        tone="helped"
+        title={t('verified.title', { name: firstName })}
+        message={
+          <>
+            {t('verified.told', { name })} {countdown}
+          </>
+        }
+        action={mapAction}
+      >
+        <PointsLabel text={t('report:points', { points: outcome.claim.points })} />
+        <BadgeProgressList isEmergency={report.is_emergency} />
+      </OutcomeLayout>
+    );
+  }
+  if (outcome.kind === 'requested') {
+    return (
+      <OutcomeLayout
+        icon="paper-plane"
+        tone="primary"
+        title={t('requested.title')}
+        message={t('requested.message', { name })}
+        action={{ label: t('backToReport'), onPress: navigation.goBack }}
+      >
+        <PointsLabel text={t('requested.points', { points: outcome.claim.points })} />
+      </OutcomeLayout>
+    );
+  }
+  const isHelped = outcome.kind === 'helped_by_other';
+  return (
+    <OutcomeLayout
+      icon={isHelped ? 'heart' : 'paw'}
+      tone={isHelped ? 'helped' : 'neutral'}
+      title={t(`ended.${outcome.kind}.title`)}
+      message={t(`ended.${outcome.kind}.message`)}
+      action={mapAction}
+    />
+  );
+}
+
+function PointsLabel({ text }: { text: string }) {
+  return (
+    <View className="mb-3 max-w-full flex-row items-center gap-1.5 rounded-card bg-primary-soft px-4 py-2">
+      <Icon name="star" size={18} tone="primary" />
+      <Text variant="subheading" tone="primary">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { BottomBar } from '@/components/layout';
+import { Button, ButtonRow } from '@/components/ui';
+import { useOpenDirections } from '@/hooks/useOpenDirections';
+import type { ReportCard } from '@/types/api.types';
+
+export function VolunteerActionBar({
+  report,
+  canClaim,
+}: {
+  report: ReportCard;
+  canClaim: boolean;
+}) {
+  const { t } = useTranslation(['report', 'common']);
+  const navigation = useNavigation();
+  const openDirections = useOpenDirections();
+  return (
+    <BottomBar>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon="navigate"
+          label={t('common:actions.directions')}
+          onPress={() => openDirections(report)}
+        />
+        {canClaim && (
+          <Button
+            icon="checkmark-circle"
+            label={t('iHelped')}
+            onPress={() => navigation.navigate('HelpProof', { reportId: report.id })}
+          />
+        )}
+      </ButtonRow>
+    </BottomBar>
+  );
+}
