@@ -2,5 +2,7 @@ module.exports = function configureBabel(api) {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Keeps the Paper components that the app does not use out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };
