@@ -5,7 +5,7 @@ import { EmailField } from '@/components/auth/EmailField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { RulesConsent } from '@/components/auth/RulesConsent';
 import { BottomBar, Header, PageTitle, ScrollScreen } from '@/components/layout';
-import { Button, ErrorBanner, FormTextField } from '@/components/ui';
+import { Button, ErrorBanner, FieldError, FormTextField } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSignUpForm } from '@/hooks/useSignUpForm';
 
@@ -20,6 +20,8 @@ export function SignUpScreen() {
       header={<Header />}
       footer={
         <BottomBar>
+          {/* The checkbox cannot take focus and may be scrolled out of view, so its error is here. */}
+          <FieldError message={form.formState.errors.hasAcceptedRules?.message} />
           <ErrorBanner error={error} />
           <Button label={t('signUp.submit')} isLoading={isSubmitting} onPress={submitForm} />
         </BottomBar>
@@ -67,7 +69,7 @@ export function SignUpScreen() {
           <RulesConsent
             isAccepted={field.value}
             onChange={field.onChange}
-            error={fieldState.error?.message}
+            isInvalid={fieldState.invalid}
           />
         )}
       />

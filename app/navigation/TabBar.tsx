@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
 import { gradients } from '@/theme';
@@ -8,6 +8,8 @@ import type { TabParamList } from '@/types/navigation.types';
 import { playHaptic } from '@/utils/feedback';
 
 type TabName = keyof TabParamList;
+
+const REPORT_BUTTON_SIZE = 64;
 
 const TAB_ICONS = {
   Map: 'map',
@@ -21,8 +23,11 @@ const TAB_ICONS = {
  * part of a button that lies outside its parent.
  */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  // Equal sides centre the Report button. Larger labels widen them, and the bar then scrolls.
+  const sideWidth = (useWindowDimensions().width - REPORT_BUTTON_SIZE) / 2;
+
   const renderTabs = (names: TabName[]) => (
-    <View role="tablist" className="mt-5 min-w-[126px] grow flex-row">
+    <View role="tablist" className="mt-5 flex-row" style={{ minWidth: sideWidth }}>
       {names.map((name) => {
         const route = state.routes.find((candidate) => candidate.name === name);
         const selectTab = () => {
@@ -48,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View pointerEvents="box-none" className="-mt-5" style={{ paddingBottom: insets.bottom }}>
       <View className="absolute inset-x-0 bottom-0 top-5 border-t border-border bg-background" />
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView horizontal alwaysBounceHorizontal={false}>
         {renderTabs(['Map', 'Help'])}
         <ReportButton onPress={() => navigation.navigate('NewReport')} />
         {renderTabs(['Leaderboard', 'Profile'])}
@@ -73,7 +78,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-w-11 grow items-center gap-1 rounded-control px-0.5 pb-1.5 pt-4"
+      className="min-w-11 grow items-center justify-end gap-1 rounded-control px-0.5 pb-1.5 pt-3"
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text variant="tag" tone={tone}>
@@ -92,12 +97,15 @@ function ReportButton({ onPress }: { onPress: () => void }) {
         playHaptic('selection');
         onPress();
       }}
-      className="items-center rounded-t-[32px] pb-1.5"
+      className="items-center justify-end rounded-t-[32px] pb-1.5"
     >
-      <View className="rounded-full bg-background p-[3px]">
+      <View
+        className="rounded-full bg-background p-[3px]"
+        style={{ width: REPORT_BUTTON_SIZE, height: REPORT_BUTTON_SIZE }}
+      >
         <Gradient
           colors={gradients.action}
-          className="h-[58px] w-[58px] items-center justify-center rounded-[29px]"
+          className="flex-1 items-center justify-center rounded-[29px]"
         >
           <Icon name="add" size={32} tone="white" />
         </Gradient>

@@ -18,7 +18,8 @@ export function PolicyPage({ policy }: { policy: 'rules' | 'privacy' }) {
       <QueryState query={query} skeleton={<PolicySkeleton />}>
         {(about) =>
           about[policy].sections.map(({ heading, body }) => (
-            <View key={heading} className="gap-1.5">
+            // Focusable, so that a hardware keyboard can scroll a page that has no controls.
+            <View key={heading} tabIndex={0} className="gap-1.5">
               <Text role="heading" variant="heading">
                 {heading}
               </Text>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { PageTitle } from '@/components/layout';
-import { IconCircle } from '@/components/ui';
+import { IconCircle, Text } from '@/components/ui';
 import type { Tone } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 
@@ -14,9 +13,16 @@ interface FormIntroProps {
 
 export function FormIntro({ icon, tone, title, message }: FormIntroProps) {
   return (
-    <View className="gap-3 pb-1">
-      <IconCircle icon={icon} tone={tone} size={56} />
-      <PageTitle title={title} subtitle={message} />
+    <View className="gap-1.5 px-2 pb-2">
+      <View className="mb-1.5 items-center">
+        <IconCircle icon={icon} tone={tone} size={64} />
+      </View>
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {message}
+      </Text>
     </View>
   );
 }

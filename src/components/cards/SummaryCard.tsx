@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Photo, Text, TouchableCard, type PhotoSource } from '@/components/ui';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { mergeClassNames } from '@/utils/class-names';
+
+/** Below this width the photo shrinks, so that two tags still fit on one line. */
+const NARROW_WINDOW_WIDTH = 360;
 
 /** Falsy entries are skipped, so that callers can write `condition && text`. */
 type OptionalTexts = (string | false | null | undefined)[];
@@ -35,6 +38,7 @@ export function SummaryCard({
   isNested,
 }: SummaryCardProps) {
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const className = mergeClassNames(
     'gap-3 p-2.5',
     !isLargeText && 'flex-row items-center',
@@ -47,7 +51,7 @@ export function SummaryCard({
         source={photo}
         size="thumbnail"
         label={null}
-        className="h-[88px] w-[88px] rounded-xl"
+        className={isNarrow ? 'h-[68px] w-[68px] rounded-xl' : 'h-[88px] w-[88px] rounded-xl'}
       />
       <View className={mergeClassNames('gap-1', !isLargeText && 'flex-1')}>
         <View className="flex-row flex-wrap gap-1.5">{tags}</View>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClassNames } from '@/utils/class-names';
 
 /** Above this share of the window's height, a header or footer scrolls with the content. */
-const MAX_PINNED_HEIGHT_RATIO = 0.3;
+const MAX_PINNED_HEIGHT_RATIO = 0.35;
 
 interface ScrollScreenProps extends Pick<
   ScrollViewProps,

@@ -21,7 +21,7 @@ export function Tag({ label, tone = 'neutral', icon, isSolid, className }: TagPr
   return (
     <View
       className={mergeClassNames(
-        'max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-control px-2 py-1',
         className,
       )}
       style={{ backgroundColor: isSolid ? fill : soft }}
