@@ -21,6 +21,7 @@ export interface ToneColors {
 }
 
 export const WHITE = '#FFFFFF';
+export const TROPHY_GOLD = '#F59E0B';
 
 const lightColors = {
   background: '#FFFFFF',

@@ -32,9 +32,12 @@ const newPasswordSchema = z
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-export const signUpSchema = z.object({
+export const fullNameSchema = z.object({
   first_name: personNameSchema,
   last_name: personNameSchema,
+});
+
+export const signUpSchema = fullNameSchema.extend({
   email: emailSchema,
   password: newPasswordSchema,
   hasAcceptedRules: z.boolean().refine(Boolean, { error: () => i18n.t('auth:validation.rules') }),

@@ -1,20 +1,36 @@
 import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState, SkeletonList, StaleDataBanner } from '@/components/ui';
-import type { OfflineList } from '@/hooks/useOfflineList';
 import { useTheme } from '@/theme';
 import { formatDateTime } from '@/utils/format';
 
+type PagingState = Pick<
+  UseInfiniteQueryResult,
+  'isFetchingNextPage' | 'isFetchNextPageError' | 'hasNextPage' | 'fetchNextPage'
+>;
+
 interface PagedListProps<TItem> {
-  list: OfflineList<TItem>;
+  list: {
+    /** Undefined until the first result. */
+    items: TItem[] | undefined;
+    /** When `items` was loaded, in epoch milliseconds. */
+    updatedAt: number;
+    /** The result of `useInfiniteQuery`, or of `useQuery` for a list with one page. */
+    query: { error: unknown; isFetching: boolean; refetch: () => unknown } & Partial<PagingState>;
+  };
   renderItem: (item: TItem) => ReactElement;
   /** Scrolls with the rows, and stays in every state. */
   header?: ReactNode;
   empty: ReactElement;
+  /** Follows the last row. Absent without rows. */
+  footer?: ReactElement;
   skeletonLeading?: 'photo' | 'avatar';
+  /** Replaces the default skeleton rows of the first load. */
+  skeleton?: ReactElement;
 }
 
 function RowSeparator() {
@@ -27,7 +43,9 @@ export function PagedList<TItem extends { id: string }>({
   renderItem,
   header,
   empty,
+  footer,
   skeletonLeading,
+  skeleton = <SkeletonList leading={skeletonLeading} />,
 }: PagedListProps<TItem>) {
   const { t } = useTranslation('outbox');
   const { colors, tones } = useTheme();
@@ -35,7 +53,7 @@ export function PagedList<TItem extends { id: string }>({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { error, isFetching, isFetchingNextPage, isFetchNextPageError, hasNextPage } = query;
   const refetchList = () => void query.refetch();
-  const fetchNextPage = () => void query.fetchNextPage();
+  const fetchNextPage = () => void query.fetchNextPage?.();
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -45,14 +63,15 @@ export function PagedList<TItem extends { id: string }>({
 
   function renderEmptyList() {
     if (error) return <ErrorState error={error} onRetry={refetchList} isRetrying={isFetching} />;
-    return items ? empty : <SkeletonList leading={skeletonLeading} />;
+    return items ? empty : skeleton;
   }
 
   function renderFooter() {
     if (isFetchingNextPage) {
       return <SkeletonList count={1} leading={skeletonLeading} className="pt-2.5" />;
     }
-    return isFetchNextPageError ? <ErrorState error={error} onRetry={fetchNextPage} /> : null;
+    if (isFetchNextPageError) return <ErrorState error={error} onRetry={fetchNextPage} />;
+    return items?.length ? footer : null;
   }
 
   return (
