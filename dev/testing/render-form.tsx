@@ -21,7 +21,6 @@ const EmptyScreen = () => null;
 let stopServices: (() => Promise<void>) | undefined;
 
 afterEach(async () => {
-  screen.unmount();
   jest.useRealTimers();
   await stopServices?.();
 });

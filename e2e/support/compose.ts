@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Need } from '@/types/api.types';
-import { t } from './scenes';
+import { t } from './translation';
 
 interface ReportInput {
   need?: Need;

@@ -51,7 +51,7 @@ export function LostPetForm({
       subtitle: map.isAvailable ? t('location.subtitle') : undefined,
       content: (
         <>
-          <PinPicker pin={pin} variant="lost_pet" />
+          <PinPicker pin={pin} variant="lost_pet" isCompact={isEdit} />
           {!isEdit && <LostPetPreview form={form} />}
         </>
       ),

@@ -19,21 +19,19 @@ export function PhotoGrid({ photos, isCompact }: { photos: DraftPhotos; isCompac
 
   function renderSlot(index: number, className: string) {
     const photo = items[index];
-    if (photo) return <PhotoTile photo={photo} number={index + 1} className={className} />;
-    if (index < usedSlotCount) return <EncodingTile className={className} />;
-    if (index === usedSlotCount) return <AddTile photos={photos} className={className} />;
-    return null;
+    if (photo)
+      return <PhotoTile key={photo.key} photo={photo} number={index + 1} className={className} />;
+    if (index < usedSlotCount) return <EncodingTile key={index} className={className} />;
+    if (index === usedSlotCount)
+      return <AddTile key={index} photos={photos} className={className} />;
+    return <View key={index} className={className} />;
   }
 
   return (
     <View className="gap-3">
-      {!isCompact && renderSlot(0, 'aspect-[4/3]')}
+      {!isCompact && renderSlot(0, 'aspect-[3/2]')}
       <View className="flex-row gap-3">
-        {SLOT_INDEXES.slice(isCompact ? 0 : 1).map((index) => (
-          <View key={items[index]?.key ?? index} className="flex-1">
-            {renderSlot(index, isCompact ? 'min-h-28 grow' : 'min-h-32 grow')}
-          </View>
-        ))}
+        {SLOT_INDEXES.slice(isCompact ? 0 : 1).map((index) => renderSlot(index, 'min-h-28 flex-1'))}
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { usePreferences } from '@/stores/preferences.store';
 import { shadows, useTheme } from '@/theme';
 import type { Coordinate } from '@/types/geo.types';
+import { mergeClassNames } from '@/utils/class-names';
 
 const STREET_ZOOM = 17;
 const DISTRICT_ZOOM = 15;
@@ -21,6 +22,7 @@ interface PinMapProps {
   variant: PinVariant;
   statusText: string;
   fallbackCenter?: Coordinate;
+  isCompact?: boolean;
   onLocate: () => void;
 }
 
@@ -29,7 +31,14 @@ function createInitialCamera(position: Coordinate | null, area: Coordinate | nul
   return area ? { center: area, zoom: DISTRICT_ZOOM } : WORLD_CAMERA;
 }
 
-export function PinMap({ pin, variant, statusText, fallbackCenter, onLocate }: PinMapProps) {
+export function PinMap({
+  pin,
+  variant,
+  statusText,
+  fallbackCenter,
+  isCompact,
+  onLocate,
+}: PinMapProps) {
   const { t } = useTranslation('compose');
   const { MapView, PinMarker } = useAdapters().map;
   const { isGranted } = useLocationPermission();
@@ -51,7 +60,12 @@ export function PinMap({ pin, variant, statusText, fallbackCenter, onLocate }: P
   return (
     <>
       {isLargeText && status}
-      <View className="min-h-64 grow overflow-hidden rounded-card bg-surface">
+      <View
+        className={mergeClassNames(
+          'min-h-64 overflow-hidden rounded-card bg-surface',
+          !isCompact && 'grow',
+        )}
+      >
         <View className="absolute inset-0">
           <MapView
             ref={mapRef}

@@ -16,6 +16,8 @@ interface PinPickerProps {
   variant: PinVariant;
   /** Where the map opens while there is no pin. It never becomes the pin. */
   fallbackCenter?: Coordinate;
+  /** Keeps the map at its minimum height, for a page that has other content. */
+  isCompact?: boolean;
 }
 
 function usePinStatusText({ position, fixStatus }: DraftPin): string {
@@ -27,7 +29,7 @@ function usePinStatusText({ position, fixStatus }: DraftPin): string {
   return t('location.status.accuracy', { distance: formatDistance(position.accuracyMeters) });
 }
 
-export function PinPicker({ pin, variant, fallbackCenter }: PinPickerProps) {
+export function PinPicker({ pin, variant, fallbackCenter, isCompact }: PinPickerProps) {
   const { links, map } = useAdapters();
   const { permission, isGranted, requestPermission } = useLocationPermission();
   const statusText = usePinStatusText(pin);
@@ -49,6 +51,7 @@ export function PinPicker({ pin, variant, fallbackCenter }: PinPickerProps) {
           variant={variant}
           statusText={statusText}
           fallbackCenter={fallbackCenter}
+          isCompact={isCompact}
         />
       ) : (
         <PositionCard {...sharedProps} variant={variant} statusText={statusText} />

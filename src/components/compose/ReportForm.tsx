@@ -59,7 +59,7 @@ export function ReportForm({
       subtitle: map.isAvailable ? t('location.subtitle') : undefined,
       content: (
         <>
-          <PinPicker pin={pin} variant={isEmergency ? 'emergency' : need} />
+          <PinPicker pin={pin} variant={isEmergency ? 'emergency' : need} isCompact={isEdit} />
           {!isEdit && pin.position && <NearbyReports center={pin.position} />}
           {!isEdit && <ReportPreview form={form} />}
         </>

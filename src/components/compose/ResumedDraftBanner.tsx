@@ -16,7 +16,7 @@ export function ResumedDraftBanner({ draftKey }: { draftKey: DraftKey }) {
     const isConfirmed = await requestConfirmation({
       title: t('resume.confirmTitle'),
       message: t('resume.confirmMessage'),
-      confirmLabel: t('resume.restart'),
+      confirmLabel: t('leave.discard'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -66,6 +66,7 @@ export function SteppedForm<Values extends DraftValues>({
             icon={isEdit ? undefined : 'paper-plane'}
             label={t(isEdit ? 'common:actions.save' : 'common:actions.send')}
             isLoading={isPreparing || isSubmitting}
+            disabled={isEdit && !form.hasChanges()}
             onPress={submitForm}
           />
         ) : (
