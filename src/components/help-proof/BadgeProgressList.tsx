@@ -9,13 +9,13 @@ import { mergeClassNames } from '@/utils/class-names';
 
 /** The badges that a help counts towards. */
 export function BadgeProgressList({ isEmergency }: { isEmergency: boolean }) {
-  const { t } = useTranslation('helpProof');
+  const { t } = useTranslation('community');
   const isLargeText = useIsLargeText();
   const { data: user } = useMe();
 
   return user?.badge_progress.map(({ code, count, required_count: required, earned_at }) => {
     if (code === 'first_report' || (code === 'five_emergencies' && !isEmergency)) return null;
-    const name = t(`badges.${code}`);
+    const name = t(`badges.${code}.name`);
     return (
       <Card
         key={code}
@@ -26,9 +26,7 @@ export function BadgeProgressList({ isEmergency }: { isEmergency: boolean }) {
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text variant="strong">{name}</Text>
             <Text variant="caption" tone="muted">
-              {earned_at
-                ? t('verified.earned')
-                : t('verified.progress', { current: count, required })}
+              {earned_at ? t('badges.earned') : t('badges.progress', { current: count, required })}
             </Text>
           </View>
           <ProgressBar label={name} value={count} max={required} />

@@ -77,7 +77,7 @@ export function ClaimOutcomeView({
 
 function PointsLabel({ text }: { text: string }) {
   return (
-    <View className="mb-3 max-w-full flex-row items-center gap-1.5 rounded-card bg-primary-soft px-4 py-2">
+    <View className="mb-3 max-w-full flex-row items-center gap-1.5 rounded-card border border-accent bg-primary-soft px-4 py-2">
       <Icon name="star" size={18} tone="primary" />
       <Text variant="subheading" tone="primary">
         {text}

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar, ScrollScreen } from '@/components/layout';
-import { Button, Gradient, IconCircle, Text } from '@/components/ui';
+import { Button, Gradient, IconButton, IconCircle, Text } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme, type Tone } from '@/theme';
@@ -28,6 +30,8 @@ export function OutcomeLayout({
   action,
   children,
 }: OutcomeLayoutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors, tones } = useTheme();
   const { fill, soft } = tones[tone];
   const insets = useSafeAreaInsets();
@@ -46,6 +50,14 @@ export function OutcomeLayout({
         className="grow items-center justify-center gap-3 px-5 pb-8"
         style={{ paddingTop: insets.top + 16 }}
       >
+        <View className="absolute left-4" style={{ top: insets.top + 8 }}>
+          <IconButton
+            variant="floating"
+            icon="close"
+            label={t('actions.close')}
+            onPress={navigation.goBack}
+          />
+        </View>
         <Animated.View entering={ZoomIn.springify()}>
           <View className="mb-1 p-5">
             <View

@@ -34,7 +34,7 @@ export function PendingClaimCard({ claim, helper }: { claim: HelpClaim; helper: 
     const isConfirmed = await requestConfirmation({
       title: t('claims.rejectTitle', { name }),
       message: t('claims.rejectMessage'),
-      confirmLabel: t('claims.reject'),
+      confirmLabel: t('claims.rejectConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) mutation.mutate('reject');
