@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A restored backup would copy this installation's device identity and outbox to another phone.
     allowBackup: false,
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
     // Expo's template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -12,7 +12,8 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
+  // The library's mock lacks this hook. Without a scroll component, a list uses its default one.
+  useBottomSheetScrollableCreator: () => undefined,
 }));
 jest.mock('expo/fetch', () => ({ fetch: (...parameters) => globalThis.fetch(...parameters) }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

@@ -2,6 +2,7 @@ import {
   calculateDistanceMeters,
   containsCoordinate,
   createBoundingBox,
+  expandToGrid,
   normalizeBoundingBox,
   normalizeLongitude,
   offsetCoordinate,
@@ -80,5 +81,17 @@ describe('serializeBoundingBox', () => {
   it('writes small values without an exponent', () => {
     const box = { west: -1e-6, south: 1e-8, east: 1, north: 2 };
     expect(serializeBoundingBox(box)).toBe('-0.000001,0.000000,1.000000,2.000000');
+  });
+});
+
+describe('expandToGrid', () => {
+  it('still crosses the antimeridian', () => {
+    const box = expandToGrid({ west: 174.5, south: -19, east: -175.5, north: -15 });
+    expect(box).toEqual({ west: 172, south: -20, east: -172, north: -12 });
+  });
+
+  it('limits a nearly global box to the whole world', () => {
+    const box = expandToGrid({ west: -170, south: -80, east: 170, north: 80 });
+    expect(box).toEqual({ west: -180, south: -90, east: 180, north: 90 });
   });
 });
