@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
-import { createDatabase, createPool, type Database } from './db/database.js';
+import { createDatabase, createPool, PLANNER_OPTIONS, type Database } from './db/database.js';
 import { startEventBus, type EventBus } from './events/event-bus.js';
 import { StreamHub } from './events/stream-hub.js';
 import type { Mailer } from './gateways/mailer.js';
@@ -42,6 +42,7 @@ export async function createContext(dependencies: Dependencies): Promise<AppCont
   const pool = createPool(config.databaseUrl, {
     max: config.databasePoolSize,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
   });
   const database = createDatabase(pool);
   const eventBus = await startEventBus({ databaseUrl: config.databaseUrl, logger });

@@ -5,6 +5,12 @@ import { createPreparedPool } from './prepared-pool.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/**
+ * For short queries on cached or SSD storage. With the defaults, PostgreSQL scans whole tables to
+ * save a few index lookups, and compiles PostGIS expressions for longer than it then runs them.
+ */
+export const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
+
 /** The connection pool or an open transaction. */
 export type Database = Kysely<DB>;
 

@@ -63,12 +63,8 @@ export async function paginateByTime<TDatabase, TTable extends keyof TDatabase, 
   const rows = await pageQuery
     .select([time.as('cursor_time'), id.as('cursor_id')])
     .limit(sql.lit(PAGE_SIZE + 1))
-    .$castTo<{ cursor_time: Date; cursor_id: string }>()
+    .$castTo<TRow & { cursor_time: Date; cursor_id: string }>()
     .execute();
 
-  const page = createPage(rows, (row) => [row.cursor_time.getTime(), row.cursor_id]);
-  return {
-    rows: page.rows.map(({ cursor_time: _time, cursor_id: _id, ...row }) => row as TRow),
-    next_cursor: page.next_cursor,
-  };
+  return createPage(rows, (row) => [row.cursor_time.getTime(), row.cursor_id]);
 }

@@ -53,7 +53,7 @@ export function findCase(database: Database, caseId: string) {
 }
 
 export function findOpenCasePage(database: Database, cursor: string | undefined) {
-  return paginateByTime(selectCases(database).where('cases.state', '=', 'open'), {
+  return paginateByTime(selectCases(database).where('cases.state', '=', sql.lit('open')), {
     cursor,
     timeColumn: 'cases.due_at',
     idColumn: 'cases.id',
@@ -62,7 +62,7 @@ export function findOpenCasePage(database: Database, cursor: string | undefined)
 }
 
 export function findResolvedCasePage(database: Database, cursor: string | undefined) {
-  return paginateByTime(selectCases(database).where('cases.state', '<>', 'open'), {
+  return paginateByTime(selectCases(database).where('cases.state', '<>', sql.lit('open')), {
     cursor,
     timeColumn: 'cases.resolved_at',
     idColumn: 'cases.id',
@@ -73,7 +73,7 @@ export async function countOpenCases(database: Database): Promise<number> {
   const { count } = await database
     .selectFrom('moderation_cases')
     .select(sql<number>`count(*)::integer`.as('count'))
-    .where('state', '=', 'open')
+    .where('state', '=', sql.lit('open'))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -55,7 +55,7 @@ export async function listLostPetCards(
 ): Promise<LostPetCard[]> {
   if (ids.length === 0) return [];
   const rows = await selectReadableLostPets(context.database, viewerId)
-    .where('lost_pets.id', 'in', ids)
+    .where('lost_pets.id', '=', sql<string>`ANY(${ids})`)
     .execute();
   return toLostPetCards(context, rows);
 }

@@ -38,7 +38,7 @@ function selectMatches(layer: MapLayer, { viewerId, now, bbox, need }: MapFilter
 
 async function serializePins(database: Database, matches: RawBuilder<unknown>, maxCount: number) {
   const { rows } = await sql<SerializedPins>`
-    SELECT count(*)::integer AS count, array_to_json(array_agg(pin))::text AS json
+    SELECT count(*)::integer AS count, json_agg(pin)::text AS json
     FROM (
       SELECT id, kind, lat, lng, need, is_emergency, status, expires_at
       FROM (${matches}) AS match LIMIT ${maxCount}

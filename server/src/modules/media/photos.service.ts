@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
@@ -62,7 +63,7 @@ export async function listPhotosByParent(
   const rows = await context.database
     .selectFrom('photos')
     .select((eb) => ['id', 'storage_key', eb.ref(parentColumn).$notNull().as('parent_id')])
-    .where(parentColumn, 'in', parentIds)
+    .where(parentColumn, '=', sql<string>`ANY(${parentIds})`)
     .orderBy('position')
     .execute();
   for (const row of rows) {

@@ -1,4 +1,5 @@
 // A job that runs again after a crash repeats its pushes; the app shows each event id once.
+import pLimit from 'p-limit';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import { splitIntoChunks } from '../../collections.js';
 import type { AppContext } from '../../context.js';
@@ -16,6 +17,8 @@ import {
 
 export const INBOX_RETENTION_MS = 30 * DAY_MS;
 const PUSH_RETRY_COUNT = 2;
+/** Leaves most of the connection pool to requests. */
+const ALERT_BATCH_CONCURRENCY = 3;
 
 interface PushBatch {
   language: Language;
@@ -83,11 +86,13 @@ export const alertNearbyUsersJob = defineJob<{ eventId: string }>({
     const event = await findDeliverableEvent(context.database, eventId, context.clock.now());
     if (!event) return;
     const devices = await listNearbyDevices(context.database, event);
-    for (const batch of createBatches(devices)) {
+    const limitConcurrency = pLimit(ALERT_BATCH_CONCURRENCY);
+    const deliverBatch = async (batch: PushBatch) => {
       const userIds = batch.devices.map((device) => device.user_id);
       await addToInboxes(context.database, event, userIds);
       await sendBatchOrEnqueueRetry(context, event, batch);
-    }
+    };
+    await Promise.all(createBatches(devices).map((batch) => limitConcurrency(deliverBatch, batch)));
   },
 });
 

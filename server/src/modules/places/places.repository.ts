@@ -25,10 +25,10 @@ export function selectNearestPlaces(
     .selectFrom('places')
     .select(['id', 'kind', 'name', 'lat', 'lng', 'phone', 'address', 'opening_hours'])
     .select(sql<number>`round(location <-> ${point})`.as('distance_meters'))
-    .where('kind', '=', kind)
+    .where('kind', '=', sql.lit(kind))
     .where(sql<boolean>`location && ST_Buffer(${point}, ${radiusMeters * BOUNDS_MARGIN_FACTOR})`)
     .orderBy(sql`location <-> ${point}`)
-    .limit(limit);
+    .limit(sql.lit(limit));
 
   return database
     .selectFrom(nearestPlaces.as('nearest_places'))

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { createDatabase, createPool } from '../../src/db/database.js';
+import { MAX_PREPARED_STATEMENT_COUNT } from '../../src/db/prepared-pool.js';
+import { createTestDatabase } from '../support/test-database.js';
+
+const databaseUrl = await createTestDatabase();
+let pool, database;
+
+beforeEach(() => {
+  pool = createPool(databaseUrl, { max: 1 });
+  database = createDatabase(pool);
+});
+
+afterEach(() => pool.end());
+
+async function countPreparedStatements() {
+  return (await pool.query('SELECT FROM pg_prepared_statements')).rowCount;
+}
+
+describe('the prepared pool', () => {
+  it('prepares a read once for different parameters', async () => {
+    await sql`SELECT ${1}::integer AS value`.execute(database);
+    const { rows } = await sql`SELECT ${2}::integer AS value`.execute(database);
+
+    expect(rows).toEqual([{ value: 2 }]);
+    expect(await countPreparedStatements()).toBe(1);
+  });
+
+  it('runs reads unprepared past the statement limit', async () => {
+    for (let index = 0; index <= MAX_PREPARED_STATEMENT_COUNT; index++) {
+      await sql`SELECT ${sql.lit(index)}`.execute(database);
+    }
+
+    expect(await countPreparedStatements()).toBe(MAX_PREPARED_STATEMENT_COUNT);
+  });
+
+  it('recovers after one failure when a migration adds a column', async () => {
+    const selectAll = () => sql`SELECT * FROM sample`.execute(database);
+    await sql`CREATE TABLE sample AS SELECT 1 AS first`.execute(database);
+    await selectAll();
+    await sql`ALTER TABLE sample ADD second integer`.execute(database);
+
+    await expect(selectAll()).rejects.toThrow('cached plan');
+    expect((await selectAll()).rows).toEqual([{ first: 1, second: null }]);
+  });
+});
