@@ -33,6 +33,7 @@ export function addAccountRoutes(api: FakeApi): void {
     return { id, alerts_on: body.alerts_on };
   });
   api.handle('get', '/hotlines', () => state.hotline);
+  api.handle('get', '/places', () => createList([]));
 
   api.handleStream('/notifications/stream');
   api.handle('get', '/notifications', () => ({

@@ -17,3 +17,4 @@ export async function startFakeApi(): Promise<FakeApi> {
   await api.listen();
   return api;
 }
+export * from './community-records';

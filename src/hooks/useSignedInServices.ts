@@ -4,6 +4,7 @@ import { startDeviceSync } from '@/services/device-sync';
 import { startNotificationDelivery } from '@/services/notification.service';
 import { startOutboxScheduler } from '@/services/outbox-scheduler';
 import { logUnexpectedError } from '@/utils/logger';
+import { useCachedPlaces } from './community/useCachedPlaces';
 import { useInterruptedDraft } from './compose/useInterruptedDraft';
 import { useCachedHotline } from './useCachedHotline';
 import { useMe } from './useMe';
@@ -35,6 +36,7 @@ export function useSignedInServices(): void {
   // These are loaded while online, so that they are stored before the connection is lost.
   useMe();
   useCachedHotline();
+  useCachedPlaces();
   useMyItems('report');
   useMyItems('lost_pet');
 }
