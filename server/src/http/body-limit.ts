@@ -1,6 +1,14 @@
 import type { IncomingMessage } from 'node:http';
 import { ProblemError } from './problem.js';
 
+/** Once a response is sent, Node stops reporting a disconnect, which a parser needs to clean up. */
+function forwardDisconnect(request: IncomingMessage): void {
+  const { socket } = request;
+  const destroyRequest = () => request.destroy();
+  socket.once('close', destroyRequest);
+  request.once('end', () => socket.off('close', destroyRequest));
+}
+
 /**
  * Runs `readBody`, and rejects as soon as the body is known to exceed `maxBytes`. The body parsers
  * enforce their limits too, but report them only after the client has sent everything.
@@ -21,6 +29,7 @@ export function readBodyWithinLimit(
       receivedBytes += chunk.length;
       if (receivedBytes <= maxBytes) return;
       request.off('data', countChunk);
+      forwardDisconnect(request);
       reject(createProblem());
     });
   });

@@ -26,15 +26,15 @@ function convertToProblem(error: unknown): ProblemError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  // Express recognizes an error handler by its four parameters.
-  return (error, _request, response, _next) => {
+  return (error, _request, response, next) => {
     const { status, code, message, errors, retryAfterSeconds, cause } = convertToProblem(error);
     response.locals.problemCode = code;
     if (status >= 500) {
       logger.error({ operation: response.locals.operationId as unknown, err: cause }, message);
     }
     if (response.headersSent) {
-      response.destroy();
+      // Express's own handler closes the connection.
+      next(error);
       return;
     }
     if (retryAfterSeconds !== undefined) response.setHeader('Retry-After', retryAfterSeconds);

@@ -9,6 +9,7 @@ export class SerializedJson {
   constructor(readonly text: string) {}
 }
 
+type MaybePromise<TValue> = TValue | Promise<TValue>;
 type Parsed<TSchema> = TSchema extends z.ZodType ? z.output<TSchema> : undefined;
 
 export interface RouteInput<TOperation extends Operation> {
@@ -29,24 +30,22 @@ type JsonResult<TResponses> = {
 }[keyof TResponses];
 
 /** The handler of a stream, page or image writes to `response` and returns nothing. */
-type RouteResult<TOperation extends Operation> = TOperation extends { responseContentType: string }
-  ? void
-  : JsonResult<TOperation['responses']>;
+type RouteHandler<TOperation extends Operation> = TOperation extends { responseContentType: string }
+  ? (input: RouteInput<TOperation>) => Promise<void>
+  : (input: RouteInput<TOperation>) => MaybePromise<JsonResult<TOperation['responses']>>;
 
 type UntypedInput = Record<keyof RouteInput<Operation>, unknown>;
 type UntypedResult = { status: number; body?: unknown } | undefined;
 
 export interface Route {
   operation: Operation;
-  handler(input: UntypedInput): UntypedResult | Promise<UntypedResult>;
+  handler(input: UntypedInput): MaybePromise<UntypedResult>;
 }
 
 /** Binds a handler to an operation. The router authenticates and validates before calling it. */
 export function defineRoute<TOperation extends Operation>(
   operation: TOperation,
-  handler: (
-    input: RouteInput<NoInfer<TOperation>>,
-  ) => RouteResult<NoInfer<TOperation>> | Promise<RouteResult<NoInfer<TOperation>>>,
+  handler: RouteHandler<NoInfer<TOperation>>,
 ): Route {
   return { operation, handler: handler as Route['handler'] };
 }
