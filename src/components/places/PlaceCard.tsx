@@ -27,7 +27,16 @@ export function PlaceCard({ place }: { place: Place }) {
       <View accessible className={mergeClassNames('gap-x-3', !isLargeText && 'flex-row')}>
         {!isLargeText && <IconCircle {...PLACE_KIND_STYLES[kind]} />}
         <View className={isLargeText ? undefined : 'flex-1'}>
-          <Text variant="subheading">{name}</Text>
+          <View
+            className={mergeClassNames(
+              !isLargeText && 'flex-row items-baseline justify-between gap-2',
+            )}
+          >
+            <Text variant="subheading">{name}</Text>
+            <Text variant="strong" tone="primary" className="shrink-0">
+              {formatDistance(place.distance_meters)}
+            </Text>
+          </View>
           <Text variant="caption" tone="muted">
             {[t(`kind.${kind}`), address].filter(Boolean).join(' · ')}
           </Text>
@@ -42,9 +51,6 @@ export function PlaceCard({ place }: { place: Place }) {
             </View>
           )}
         </View>
-        <Text variant="strong" tone="primary" className="shrink-0">
-          {formatDistance(place.distance_meters)}
-        </Text>
       </View>
       <ButtonRow>
         {phone === null ? (
