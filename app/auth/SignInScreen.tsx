@@ -36,7 +36,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         <SignInHero />
         <View className="-mt-7 grow gap-3 rounded-t-sheet bg-background px-6 pb-2 pt-6">
           <PageTitle title={t('signIn.title')} />
-          <ErrorBanner error={error} />
           <EmailField
             control={form.control}
             name="email"
@@ -62,6 +61,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             }
             className="-my-2 -mr-2 self-end px-2"
           />
+          <ErrorBanner error={error} />
           <Button label={t('signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />
           <View className="flex-row flex-wrap items-center justify-center">
             <Text tone="muted">{t('signIn.newHere')}</Text>

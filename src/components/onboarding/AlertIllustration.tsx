@@ -1,16 +1,23 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconCircle } from '@/components/ui';
+import { Card, IconCircle, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { shadows } from '@/theme';
 
-/** A notification drawn without words, so that it cannot be mistaken for a real alert. */
+/** An example notification. It is omitted at large text, where it would cover the drawing. */
 export function AlertIllustration() {
+  const { t } = useTranslation('onboarding');
+  if (useIsLargeText()) return null;
+
   return (
-    <Card className="flex-row items-center gap-3 p-3" style={{ boxShadow: shadows.floating }}>
-      <IconCircle isSolid icon="notifications" size={40} />
-      <View className="flex-1 gap-2">
-        <View className="h-2.5 w-2/5 rounded-full bg-emergency" />
-        <View className="h-2.5 w-4/5 rounded-full bg-border" />
+    <Card className="flex-row items-center gap-3 p-2.5" style={{ boxShadow: shadows.floating }}>
+      <IconCircle isSolid icon="notifications" tone="emergency" size={36} />
+      <View className="flex-1">
+        <Text variant="label">{t('notifications.exampleTitle')}</Text>
+        <Text variant="caption" tone="muted">
+          {t('notifications.exampleBody')}
+        </Text>
       </View>
     </Card>
   );

@@ -36,12 +36,12 @@ export function OnboardingStep({
 
   return (
     <ScrollScreen
-      footer={<BottomBar className="gap-1 border-t-0 px-6">{actions}</BottomBar>}
-      contentClassName="gap-5 pb-2 pt-4"
+      footer={<BottomBar className="gap-1 border-t-0">{actions}</BottomBar>}
+      contentClassName="gap-4 pb-2 pt-4"
     >
       <View
         aria-hidden
-        className="max-h-[390px] min-h-[170px] grow justify-end overflow-hidden rounded-sheet p-3"
+        className="max-h-[390px] min-h-[140px] grow justify-end overflow-hidden rounded-sheet p-3"
         style={{ backgroundColor: theme.map.land }}
       >
         <SvgBackdrop markup={drawNeighborhood(theme)} size={NEIGHBORHOOD_SIZE} />

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { mergeClassNames } from '@/utils/class-names';
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const { tone, className: variantClassName } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
 
   return (
@@ -61,7 +63,9 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={getContentColor(theme, tone)} />}
-      {icon && !isLoading && <Icon name={icon} tone={tone} size={isSmall ? 17 : 19} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} tone={tone} size={isSmall ? 17 : 19} />
+      )}
       <Text variant={isSmall ? 'strong' : 'subheading'} tone={tone} className="text-center">
         {label}
       </Text>

@@ -29,7 +29,7 @@ export function EmptyState({
   className,
 }: EmptyStateProps) {
   return (
-    <View className={mergeClassNames('items-center gap-1.5 px-4 py-10', className)}>
+    <View className={mergeClassNames('items-center gap-1.5 px-2 py-10', className)}>
       <IconCircle icon={icon} tone={tone} size={64} />
       <Text role="heading" variant="heading" className="mt-2 max-w-full text-center">
         {title}

@@ -60,7 +60,7 @@ export function Photo({
     >
       {isAvailable ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={imageSource}
           placeholder={hasThumbnail ? createImageSource(source, 'thumbnail') : undefined}
           placeholderContentFit={contentFit}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { IconName } from '@/types/icon.types';
 
 import { Icon } from './Icon';
@@ -22,9 +23,11 @@ export interface RowContentProps {
 
 /** The part that `ListRow`, `SwitchRow` and `ChoiceRow` share. */
 export function RowContent({ title, subtitle, icon, leading, trailing, tone }: RowContentProps) {
+  // Large text needs the width more than the decorative icon does.
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <Icon name={icon} size={22} tone={tone} />)}
+      {!isLargeText && (leading ?? (icon && <Icon name={icon} size={22} tone={tone} />))}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="max-w-full">
           <Text tone={tone} className={leading ? 'font-bold' : 'font-medium'}>

@@ -36,6 +36,7 @@ export function SkeletonGroup({
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label={t('state.loading')}
       style={animatedStyle}

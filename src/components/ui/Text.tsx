@@ -1,5 +1,9 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { mergeClassNames } from '@/utils/class-names';
 
@@ -40,11 +44,24 @@ export type TextProps = NativeTextProps & VariantProps<typeof getTextClassNames>
 
 export type ContentTone = NonNullable<TextProps['tone']>;
 
+const HEADING_VARIANTS: TextProps['variant'][] = ['display', 'title', 'heading'];
+/** From this scale on, one word of a heading is wider than a small screen. */
+const COMPACT_HEADING_FONT_SCALE = 2.5;
+
 export function Text({ variant, tone, className, ...props }: TextProps) {
+  const TextComponent = HEADING_VARIANTS.includes(variant) ? HeadingText : NativeText;
   return (
-    <NativeText
+    <TextComponent
       className={mergeClassNames(getTextClassNames({ variant, tone }), className)}
       {...props}
     />
+  );
+}
+
+/** At the largest text sizes a heading scales from a smaller base, so that its words stay whole. */
+function HeadingText({ className, ...props }: NativeTextProps) {
+  const isCompact = useWindowDimensions().fontScale >= COMPACT_HEADING_FONT_SCALE;
+  return (
+    <NativeText className={mergeClassNames(className, isCompact && 'text-large')} {...props} />
   );
 }
