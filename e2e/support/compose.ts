@@ -52,3 +52,8 @@ export async function fillLostPetFields(page: Page): Promise<void> {
   await getTextField(page, t('compose:description')).fill('Brown tabby, green eyes, no collar.');
   await getTextField(page, t('compose:lostPet.contactNote')).fill('Call 099 000 000, any time.');
 }
+
+/** The fake picker fetches its photo, so this keeps the next pick open until the app restarts. */
+export async function suspendPicker(page: Page): Promise<void> {
+  await page.evaluate(() => void (window.fetch = () => new Promise(() => undefined)));
+}

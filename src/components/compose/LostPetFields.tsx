@@ -56,6 +56,12 @@ export function LostPetFields({ fields }: { fields: UseFormReturn<LostPetValues>
         maxCharacters={TEXT_LIMITS.description.max}
         multiline
       />
+      <Banner
+        tone="lost_pet"
+        icon="eye"
+        title={t('lostPet.publicNoteTitle')}
+        message={t('lostPet.publicNoteMessage')}
+      />
       <FormTextField
         control={control}
         name="contact_note"
@@ -63,12 +69,6 @@ export function LostPetFields({ fields }: { fields: UseFormReturn<LostPetValues>
         placeholder={t('lostPet.contactNotePlaceholder')}
         maxCharacters={TEXT_LIMITS.note.max}
         multiline
-      />
-      <Banner
-        tone="lost_pet"
-        icon="eye"
-        title={t('lostPet.publicNoteTitle')}
-        message={t('lostPet.publicNoteMessage')}
       />
     </>
   );

@@ -44,7 +44,7 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
               onPress={() => selectNeed(need)}
               className={mergeClassNames(
                 'items-center gap-2 rounded-card border-2',
-                isLargeText ? 'flex-row p-3' : 'flex-1 px-1 py-4',
+                isLargeText ? 'flex-row p-3' : 'flex-1 px-1 py-3',
               )}
               style={{
                 borderColor: isSelected ? tones[need].text : colors.border,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
-import { Icon, IconButton, IconCircle, Photo, Text, Touchable } from '@/components/ui';
+import { Icon, IconCircle, Photo, Text, Touchable } from '@/components/ui';
 import type { DraftPhoto, DraftPhotos } from '@/hooks/compose/useDraftPhotos';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
 import { showActionSheet } from '@/stores/overlay.store';
@@ -10,6 +10,7 @@ import { mergeClassNames } from '@/utils/class-names';
 
 const ADD_TILE_CLASS_NAME =
   'items-center justify-center rounded-card border-2 border-dashed border-accent bg-primary-soft/50';
+const SHORT_SCREEN_HEIGHT = 640;
 const SLOT_INDEXES = Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => index);
 
 /** The first photo is large and the others share a row; `isCompact` puts all in one row. */
@@ -47,13 +48,16 @@ function PhotoTile(props: { photo: DraftPhoto; number: number; className: string
         label={t('photos.photo', { number })}
         className="absolute inset-0 rounded-card"
       />
-      <View className="absolute right-1.5 top-1.5">
-        <IconButton
-          variant="overlay"
-          icon="close"
+      <View className="absolute right-0 top-0">
+        <Touchable
           label={t('photos.remove', { number })}
           onPress={photo.remove}
-        />
+          className="h-12 w-12 items-center justify-center rounded-full"
+        >
+          <View className="h-8 w-8 items-center justify-center rounded-full bg-black/60">
+            <Icon name="close" size={19} tone="white" />
+          </View>
+        </Touchable>
       </View>
     </View>
   );
@@ -114,12 +118,17 @@ export function FirstPhotoTile({
   onPress: () => void;
 }) {
   const { t } = useTranslation('compose');
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Touchable
       label={t(`photos.${source}.action`)}
       accessibilityHint={t(`photos.${source}.hint`)}
       onPress={onPress}
-      className={mergeClassNames(ADD_TILE_CLASS_NAME, 'gap-1 px-4 py-12')}
+      className={mergeClassNames(
+        ADD_TILE_CLASS_NAME,
+        'gap-1 px-4',
+        isShortScreen ? 'py-5' : 'py-14',
+      )}
     >
       <IconCircle isSolid icon={source === 'camera' ? 'camera' : 'images'} size={72} />
       <Text variant="heading" className="mt-2 max-w-full text-center">

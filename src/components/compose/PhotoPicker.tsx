@@ -25,9 +25,10 @@ export function PhotoPicker({
   const isEmpty = photos.freeSlotCount === MAX_PHOTO_COUNT;
 
   // The buttons stay enabled at the limit, so that a press can say why nothing is added.
+  // An error replaces the large tile, which would push it off a small screen.
   return (
     <View className="gap-3">
-      {isEmpty && !isCompact && (
+      {isEmpty && !isCompact && !photos.error && (
         <FirstPhotoTile
           source={mainSource}
           onPress={mainSource === 'camera' ? photos.takePhoto : photos.pickFromGallery}

@@ -107,7 +107,7 @@ function PinStatus({ pin, text }: { pin: DraftPin; text: string }) {
   const hasFix = pin.position !== null && !pin.position.isManual;
   return (
     <View
-      className="min-h-9 max-w-full flex-row items-center gap-1.5 self-start rounded-card bg-card px-3 py-1.5"
+      className="min-h-9 max-w-full flex-row items-center gap-1.5 self-start rounded-card border border-border bg-card px-3 py-1.5"
       style={{ boxShadow: shadows.floating }}
     >
       {pin.fixStatus === 'locating' ? (

@@ -17,6 +17,9 @@ import { playHaptic } from '@/utils/feedback';
 
 import { SubmissionActions } from './SubmissionActions';
 
+/** An empty bar would look stalled. */
+const MIN_PROGRESS = 0.06;
+
 const EMBLEMS: Record<SubmissionState['status'], { icon: IconName; tone: Tone }> = {
   sending: { icon: 'paper-plane', tone: 'primary' },
   sent: { icon: 'checkmark', tone: 'primary' },
@@ -110,7 +113,11 @@ export function SubmissionResult({ submission }: { submission: Submission }) {
         )}
       </View>
       {state.status === 'sending' && (
-        <ProgressBar label={t('result.sending.progress')} value={state.progress} className="mx-8" />
+        <ProgressBar
+          label={t('result.sending.progress')}
+          value={Math.max(state.progress, MIN_PROGRESS)}
+          className="mx-8"
+        />
       )}
       {isUnsentEmergency && <UnsentEmergencyBanner />}
       {isEmergency && status === 'sent' && <HotlineReminder />}

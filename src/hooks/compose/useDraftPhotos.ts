@@ -73,15 +73,19 @@ export function useDraftPhotos(key: DraftKey, draft: DraftContent, uploadedPhoto
     setExpectedCount(0);
   }
 
-  async function runPicker(pickUris: () => Promise<string[]>): Promise<void> {
-    if (isPickerOpenRef.current) return;
-    isPickerOpenRef.current = true;
-    await updateDraft(key, { isPickingPhotos: true });
-    const uris = await pickUris().catch(() => null);
+  /** `uris` is null when the picker failed. */
+  async function handlePickerResult(uris: string[] | null): Promise<void> {
     isPickerOpenRef.current = false;
     void updateDraft(key, { isPickingPhotos: false });
     if (uris) await importPhotos(uris);
     else showError('pickerFailed');
+  }
+
+  async function runPicker(pickUris: () => Promise<string[]>): Promise<void> {
+    if (isPickerOpenRef.current) return;
+    isPickerOpenRef.current = true;
+    await updateDraft(key, { isPickingPhotos: true });
+    await handlePickerResult(await pickUris().catch(() => null));
   }
 
   async function addPhotos(source: 'camera' | 'gallery'): Promise<void> {
@@ -92,10 +96,15 @@ export function useDraftPhotos(key: DraftKey, draft: DraftContent, uploadedPhoto
     return runPicker(() => photoPicker.takePhoto());
   }
 
-  const recoverPendingPhotos = useEffectEvent(() => {
-    if (getDraft(key)?.isPickingPhotos) void runPicker(() => photoPicker.getPendingPhotos());
-  });
-  useEffect(() => recoverPendingPhotos(), []);
+  // Recovers the result of a pick during which the app was killed.
+  const handlePendingResult = useEffectEvent(handlePickerResult);
+  useEffect(() => {
+    if (!getDraft(key)?.isPickingPhotos) return;
+    void photoPicker
+      .getPendingPhotos()
+      .catch(() => null)
+      .then((uris) => handlePendingResult(uris));
+  }, [key, photoPicker]);
 
   return {
     items,
