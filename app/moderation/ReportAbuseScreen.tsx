@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Header, PageTitle, ScrollScreen } from '@/components/layout';
 import { ReasonPicker } from '@/components/moderation/ReasonPicker';
-import { Button, ErrorBanner, FormTextField } from '@/components/ui';
+import { Button, ErrorBanner, FieldError, FormTextField } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { createFlag } from '@/services/safety.service';
@@ -39,6 +39,8 @@ export function ReportAbuseScreen({ navigation, route }: RootScreenProps<'Report
       }
       footer={
         <BottomBar>
+          {/* The reasons can be scrolled out of view, so their error is shown here. */}
+          <FieldError message={reason.fieldState.error?.message} />
           <ErrorBanner error={error} />
           <Button
             icon="flag"
@@ -52,7 +54,7 @@ export function ReportAbuseScreen({ navigation, route }: RootScreenProps<'Report
       <PageTitle title={t(`flag.question.${targetType}`)} subtitle={t('flag.message')} />
       <ReasonPicker
         value={reason.field.value}
-        error={reason.fieldState.error?.message}
+        isInvalid={reason.fieldState.invalid}
         onChange={reason.field.onChange}
       />
       <FormTextField

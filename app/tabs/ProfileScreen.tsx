@@ -8,6 +8,7 @@ import { BadgeGrid, BadgeGridSkeleton } from '@/components/profile/BadgeGrid';
 import { PreferenceRows } from '@/components/profile/PreferenceRows';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { StaleDataBanner } from '@/components/ui';
+import { useLeaderboard } from '@/hooks/community/useLeaderboard';
 import { useMe } from '@/hooks/useMe';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { queryKeys } from '@/services/query-keys';
@@ -19,6 +20,7 @@ export function ProfileScreen() {
   const { t } = useTranslation(['community', 'common']);
   const user = useSessionStore((state) => state.user);
   const { data: account, updatedAt, error, isPending, refetch } = useMe();
+  const leaderboard = useLeaderboard('month');
   useRefetchOnFocus(queryKeys.me);
   if (!user) return null;
 
@@ -27,14 +29,14 @@ export function ProfileScreen() {
       <PageTitle title={t('common:tabs.Profile')} trailing={<NotificationBell />} />
       <StaleDataBanner
         error={error}
-        onRetry={() => void refetch()}
+        onRetry={() => void Promise.all([refetch(), leaderboard.refetch()])}
         message={
           account
             ? t('profile.figuresDate', { date: formatDateTime(updatedAt) })
             : t('profile.figuresUnavailable')
         }
       />
-      <ProfileCard identity={user} totals={account} />
+      <ProfileCard identity={user} totals={account} leaderboard={leaderboard.data} />
       {isPending && <BadgeGridSkeleton />}
       {account && <BadgeGrid badges={account.badge_progress} />}
       <ActivityRows isModerator={user.role === 'moderator'} />

@@ -4,7 +4,7 @@ import { Avatar, Gradient, Icon, Skeleton, SkeletonGroup, Text } from '@/compone
 import { useUserId } from '@/stores/session.store';
 import { TROPHY_GOLD, useTheme } from '@/theme';
 import type { LeaderboardRow } from '@/types/api.types';
-import { formatRowName, formatShortPoints } from '@/utils/leaderboard';
+import { formatRowName, formatShortPoints, getFirstName } from '@/utils/leaderboard';
 
 import { BadgeStrip } from './BadgeStrip';
 import { EntryButton } from './EntryButton';
@@ -39,7 +39,7 @@ function PodiumEntry({ step, row }: { step: Step; row: LeaderboardRow }) {
   return (
     <EntryButton row={row} isOwn={isOwn} className="items-center gap-1.5 rounded-control">
       {step.rank === 1 && <Icon name="trophy" size={24} color={TROPHY_GOLD} />}
-      <Avatar name={row.display_name} size={step.avatarSize} />
+      <Avatar name={getFirstName(row)} size={step.avatarSize} />
       <Text variant="label" tone={isOwn ? 'primary' : 'default'} className="max-w-full text-center">
         {formatRowName(row, isOwn)}
       </Text>

@@ -6,7 +6,7 @@ import { useUserId } from '@/stores/session.store';
 import type { LeaderboardRow } from '@/types/api.types';
 import { mergeClassNames } from '@/utils/class-names';
 import { formatNumber } from '@/utils/format';
-import { formatRowName, formatShortPoints } from '@/utils/leaderboard';
+import { formatRowName, formatShortPoints, getFirstName } from '@/utils/leaderboard';
 
 import { BadgeStrip } from './BadgeStrip';
 import { EntryButton } from './EntryButton';
@@ -45,7 +45,7 @@ export function RankRow({ row }: { row: LeaderboardRow }) {
           <Text variant="strong" tone="muted" className="min-w-5 shrink-0">
             {rank}
           </Text>
-          <Avatar name={row.display_name} />
+          <Avatar name={getFirstName(row)} />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="strong">{name}</Text>
             <BadgeStrip badges={row.badges} />

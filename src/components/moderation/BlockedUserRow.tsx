@@ -18,7 +18,9 @@ export function BlockedUserRow({ block }: { block: Block }) {
     <Card className={mergeClassNames('gap-3 p-3', !isLargeText && 'flex-row items-center')}>
       {!isLargeText && <Avatar name={name} size={40} />}
       <View accessible className={isLargeText ? undefined : 'flex-1'}>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" className="max-w-full self-start">
+          {name}
+        </Text>
         <Text variant="caption" tone="muted">
           {t('blocks.since', { date: formatDate(block.created_at) })}
         </Text>

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Gradient, Text } from '@/components/ui';
-import { useLeaderboard } from '@/hooks/community/useLeaderboard';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { gradients } from '@/theme';
-import type { User } from '@/types/api.types';
+import type { Leaderboard, User } from '@/types/api.types';
 import { mergeClassNames } from '@/utils/class-names';
 import { formatNumber } from '@/utils/format';
 
@@ -15,12 +14,13 @@ interface ProfileCardProps {
   identity: Pick<User, 'first_name' | 'last_name' | 'email'>;
   /** Undefined until the account has loaded. */
   totals: Pick<User, 'points' | 'help_count' | 'report_count'> | undefined;
+  /** This month's ranking. The e-mail address is shown until it has loaded. */
+  leaderboard: Leaderboard | undefined;
 }
 
-export function ProfileCard({ identity, totals }: ProfileCardProps) {
+export function ProfileCard({ identity, totals, leaderboard }: ProfileCardProps) {
   const { t } = useTranslation('community');
   const isLargeText = useIsLargeText();
-  const { data: leaderboard } = useLeaderboard('month');
 
   function getSubtitle(): string {
     if (!leaderboard) return identity.email;
