@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEMO_POSITION, expect, offsetCoordinate, test } from './support';
+import { createClusteredLostPets } from './support/clusters';
 
 const NEAR_POSITION = offsetCoordinate(DEMO_POSITION, 200, 200);
 const MINUTE_MS = 60_000;
@@ -138,7 +139,21 @@ test('five reports on one coordinate open as a list', async ({ api, openPhone })
   await page.getByTestId('marker-health').last().click();
 
   await expect(getHeading(page, '5 animals at this spot')).toBeInViewport();
-  await expect(page.getByRole('button', { name: /Kitten number/ })).toHaveCount(5);
+  const cards = page.getByRole('button', { name: /Kitten number/ });
+  await expect(cards).toHaveCount(5);
+  await expect(cards.nth(3)).toBeInViewport();
+});
+
+test('a cluster splits into pins when it is tapped', async ({ api, openPhone }) => {
+  await createClusteredLostPets(api);
+  const { page } = await openPhone(await api.createUser());
+  await expect(getHeading(page, '54 animals need help')).toBeVisible();
+  const clusters = page.getByTestId('marker-cluster');
+
+  await clusters.last().click();
+
+  await expect(clusters).toHaveCount(0);
+  await expect(page.getByTestId('marker-lost_pet').first()).toBeAttached();
 });
 
 test('dragging the sheet up opens the list', async ({ api, openPhone }) => {

@@ -25,6 +25,7 @@ export function toPin(item: Report | LostPet): Pin {
 export function addMapRoutes(api: FakeApi): void {
   const { state } = api;
 
+  api.handle('get', '/cities', () => createList([]));
   api.handle('get', '/reports', () => ({ pins: state.reports.map(toPin), clusters: [] }));
   api.handle('get', '/lostpets', () => ({ pins: state.lostPets.map(toPin), clusters: [] }));
   api.handle('get', '/map/items', () => {

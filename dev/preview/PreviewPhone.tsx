@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { Adapters } from '@/adapters';
 import { App } from '../../app/App';
+import './phone.css';
 
 const NOTCHED_PHONE_MIN_HEIGHT = 780;
 const NOTCHED_PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };

@@ -14,4 +14,9 @@ if (textScale) {
   // react-native-web always reports a fontScale of 1.
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale: textScale });
+  const addListener = Dimensions.addEventListener.bind(Dimensions);
+  Dimensions.addEventListener = (type, listener) =>
+    addListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
 }

@@ -1,4 +1,5 @@
 import { DEMO_POSITION, expect, offsetCoordinate, scene, t, type Phone } from '../support';
+import { createClusteredLostPets } from '../support/clusters';
 
 const VOLUNTEER_EMAIL = 'mateo@example.com';
 const MAP_PATHS = /^\/(reports|lostpets|map\/items|reports\/stream)$/;
@@ -66,6 +67,13 @@ scene('map with a shared spot', async ({ api, openPhone, capture }) => {
     .last()
     .click();
   await capture(phone, 'map-spot');
+});
+
+scene('map with clusters', async ({ api, openPhone, capture }) => {
+  await createClusteredLostPets(api);
+  const phone = await openPhone(await api.signIn(VOLUNTEER_EMAIL));
+  await expect(phone.page.getByTestId('marker-cluster').first()).toBeVisible();
+  await capture(phone, 'map-clusters');
 });
 
 scene('map without a Maps key', async ({ api, openPhone, capture }) => {

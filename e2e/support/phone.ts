@@ -8,6 +8,10 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 /** A path without its query string, or a pattern for it. */
 type PathMatcher = string | RegExp;
 
+function disableRequestTimeouts(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {}, configurable: true });
+}
+
 /** One browser context that runs the app on a simulated device. */
 export class Phone {
   /** Uncaught errors and unhandled rejections. Any entry fails the test. */
@@ -88,9 +92,11 @@ export class Phone {
     await this.page.route(matchesUrl, handler);
   }
 
-  /** Leaves matching requests unanswered, which shows a loading state. */
-  stallRequests(path: PathMatcher): Promise<void> {
-    return this.interceptRequests(path, (route) => this.pendingRequests.delete(route.request()));
+  /** Leaves matching requests unanswered and without a timeout, which holds a loading state. */
+  async stallRequests(path: PathMatcher): Promise<void> {
+    await this.page.addInitScript(disableRequestTimeouts);
+    await this.page.evaluate(disableRequestTimeouts);
+    await this.interceptRequests(path, (route) => this.pendingRequests.delete(route.request()));
   }
 
   /** Answers matching requests with a problem document, which shows an error state. */

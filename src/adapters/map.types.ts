@@ -55,8 +55,8 @@ export interface PinMarkerProps {
 
 export interface NumberMarkerProps {
   coordinate: Coordinate;
-  /** `cluster` shows a count; `trail` shows a position in a sequence. */
-  variant: 'cluster' | 'trail';
+  /** A cluster shows a count; `trail` shows a position in a sequence. */
+  variant: 'cluster' | 'emergency_cluster' | 'trail';
   value: number;
   label: string;
   onPress?: () => void;

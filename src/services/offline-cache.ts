@@ -12,6 +12,7 @@ const MAX_ENTRY_LENGTH = 200_000;
 const OFFLINE_SLOTS = [
   'pins',
   'mapItems',
+  'nearestCity',
   'places',
   'myReports',
   'myLostPets',

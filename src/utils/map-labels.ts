@@ -48,13 +48,14 @@ export function formatTotalsTitle(totals: MapTotals, filter: MapFilter): string 
 
 /** Formats as "1 emergency · 2 just helped · nearest first". */
 export function formatTotalsDetails({ emergency_count, helped_count }: MapTotals): string {
-  return [
+  const details = [
     formatEmergencyCount(emergency_count),
     helped_count > 0 && i18n.t('map:summary.helped', createCountOptions(helped_count)),
     i18n.t('map:summary.order'),
   ]
     .filter(Boolean)
     .join(' · ');
+  return details.charAt(0).toLocaleUpperCase(i18n.language) + details.slice(1);
 }
 
 export function formatSpotTitle(totals: MapTotals): string {

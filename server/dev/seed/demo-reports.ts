@@ -38,7 +38,7 @@ export const DEMO_REPORTS: DemoReport[] = [
     ageMinutes: 95,
     need: 'food_water',
     description: 'Two spaniels left behind a fence. The house has been empty since Friday.',
-    position: { lat: -34.9006, lng: -56.1757 },
+    position: { lat: -34.9012, lng: -56.1757 },
     photos: ['spaniels'],
     notes: [
       {
@@ -98,7 +98,7 @@ export const DEMO_REPORTS: DemoReport[] = [
     need: 'food_water',
     description:
       'Mother cat with three kittens in the empty lot. Their bowls have been dry for days.',
-    position: { lat: -34.9003, lng: -56.1803 },
+    position: { lat: -34.9024, lng: -56.1786 },
     photos: ['calicoMirrored'],
     notes: [
       { user: 'camila', ageMinutes: 4.5 * HOUR, body: 'I can bring kitten food tomorrow morning.' },
@@ -136,7 +136,7 @@ export const DEMO_REPORTS: DemoReport[] = [
     ageMinutes: 11 * HOUR,
     need: 'health',
     description: 'Long-haired cat with badly matted fur and a runny nose, by the church steps.',
-    position: { lat: -34.9109, lng: -56.1838 },
+    position: { lat: -34.9104, lng: -56.1826 },
     photos: ['greyCatMirrored'],
   },
   {
@@ -144,7 +144,7 @@ export const DEMO_REPORTS: DemoReport[] = [
     ageMinutes: DAY + 4 * HOUR,
     need: 'food_water',
     description: 'Small cat colony at the edge of the park. Their usual feeder is away this month.',
-    position: { lat: -34.9117, lng: -56.1689 },
+    position: { lat: -34.9113, lng: -56.1738 },
     photos: ['tabbyMirrored'],
     notes: [{ user: 'andres', ageMinutes: 20 * HOUR, body: 'I can cover Mondays and Thursdays.' }],
   },

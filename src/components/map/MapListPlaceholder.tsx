@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonList } from '@/components/ui';
+import { View } from 'react-native';
+import { EmptyState, ErrorState, Skeleton, SkeletonList } from '@/components/ui';
 import type { MapItemsState } from '@/hooks/map/useMapItems';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { refetchMap } from '@/services/map.service';
@@ -10,7 +11,17 @@ import { formatDistance } from '@/utils/format';
 import { formatTotalsTitle } from '@/utils/map-labels';
 
 /** The bottom padding clears the tab bar's raised button. */
-const MESSAGE_CLASS_NAME = 'pb-8 pt-0';
+const MESSAGE_CLASS_NAME = 'px-9 pb-8 pt-1';
+
+function MapListSkeleton() {
+  return (
+    <View className="gap-2 px-4 pb-4 pt-1">
+      <Skeleton className="h-5 w-3/5" />
+      <Skeleton className="mb-1 h-3 w-2/5" />
+      <SkeletonList count={1} />
+    </View>
+  );
+}
 
 interface MapListPlaceholderProps {
   list: MapItemsState;
@@ -47,7 +58,7 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
       />
     );
   }
-  if (!list.isCurrent) return <SkeletonList count={1} className="px-4 pb-8" />;
+  if (!list.isCurrent) return <MapListSkeleton />;
 
   const unfilteredMessage = alertsOn
     ? t('empty.alertsOn', { distance: formatDistance(alertRadiusMeters) })

@@ -31,7 +31,7 @@ const ItemCluster = memo(function ItemCluster({ marker, label, onPress }: Marker
   return (
     <NumberMarker
       coordinate={marker}
-      variant="cluster"
+      variant={marker.emergency_count > 0 ? 'emergency_cluster' : 'cluster'}
       value={marker.count}
       label={label}
       onPress={() => onPress(marker)}

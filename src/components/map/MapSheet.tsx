@@ -35,7 +35,8 @@ export function MapSheet(props: MapSheetProps) {
   );
 
   const sheetRef = useRef<BottomSheet>(null);
-  useEffect(() => sheetRef.current?.snapToIndex(isExpanded ? 1 : 0), [isExpanded]);
+  // The sheet drops a command that precedes its layout, so each new layout repeats it.
+  useEffect(() => sheetRef.current?.snapToIndex(isExpanded ? 1 : 0), [isExpanded, snapPoints]);
 
   useFocusEffect(
     useCallback(() => {

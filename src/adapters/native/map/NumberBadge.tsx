@@ -9,12 +9,17 @@ function abbreviateCount(count: number): string {
 /** The content of a cluster or trail marker. It grows with the system text size. */
 export function NumberBadge({ variant, value }: Pick<NumberMarkerProps, 'variant' | 'value'>) {
   const { map, tones } = useTheme();
-  const isCluster = variant === 'cluster';
-  const textColor = isCluster ? WHITE : tones.lost_pet.fill;
-  const backgroundColor = isCluster ? map.cluster : WHITE;
+  const isTrail = variant === 'trail';
+  const hasEmergency = variant === 'emergency_cluster';
+  const color = isTrail ? tones.lost_pet.fill : WHITE;
+  const clusterColor = hasEmergency ? tones.emergency.fill : map.cluster;
+  const colorStyle = { backgroundColor: isTrail ? WHITE : clusterColor, borderColor: color };
   return (
-    <View style={[styles.badge, styles[variant], { backgroundColor, borderColor: textColor }]}>
-      <Text style={[styles.text, { color: textColor }]}>{abbreviateCount(value)}</Text>
+    <View style={[styles.badge, isTrail ? styles.trail : styles.cluster, colorStyle]}>
+      <Text style={[styles.text, { color }]}>
+        {hasEmergency && '! '}
+        {abbreviateCount(value)}
+      </Text>
     </View>
   );
 }
