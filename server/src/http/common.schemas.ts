@@ -14,16 +14,19 @@ export const storableStringSchema = z
     'must not contain NUL or a lone surrogate',
   );
 
-/** Trimmed, NFC-normalized text whose length is counted in code points. */
-export function createTextSchema(minLength: number, maxLength: number) {
-  return storableStringSchema
-    .trim()
-    .normalize('NFC')
+/** Adds length limits that are counted in code points. */
+export function limitCodePoints(schema: z.ZodString, minLength: number, maxLength: number) {
+  return schema
     .refine((value) => {
       const codePointCount = Array.from(value).length;
       return codePointCount >= minLength && codePointCount <= maxLength;
     }, `length must be between ${minLength} and ${maxLength} code points`)
     .meta({ minLength, maxLength });
+}
+
+/** Trimmed, NFC-normalized text whose length is counted in code points. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  return limitCodePoints(storableStringSchema.trim().normalize('NFC'), minLength, maxLength);
 }
 
 /** A number in a query string. Unlike `z.coerce.number()`, it refuses the empty string. */

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/clock.js';
+import { waitForBlockedQueries } from '../support/locks.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser, TEST_PASSWORD } from '../support/test-user.js';
 
@@ -79,4 +80,22 @@ test('clears the failure count on success', async () => {
   await signIn(user.email).expect(200);
 
   await signIn(user.email).expect(200);
+});
+
+test('accepts the address in decomposed Unicode form', async () => {
+  await createTestUser(server, { email: 'jos\u00e9@example.com' });
+
+  await signIn('jose\u0301@example.com').expect(200);
+});
+
+test('returns 401 when the password changes during the sign-in', async () => {
+  const user = await createTestUser(server);
+  const passwordChange = await server.database.startTransaction().execute();
+  await passwordChange.updateTable('users').set({ password_hash: 'new hash' }).execute();
+  const signInStatus = signIn(user.email).then((response) => response.status);
+  await waitForBlockedQueries(server.database, 1);
+
+  await passwordChange.commit().execute();
+
+  expect(await signInStatus).toBe(401);
 });

@@ -7,11 +7,12 @@ import { sql } from 'kysely';
 import { afterAll, beforeEach, vi } from 'vitest';
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
 import { systemClock } from '../../src/clock.js';
+import { lockTable, WAIT_OPTIONS } from '../support/locks.js';
 import { startTestServer } from '../support/test-server.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export const WAIT_OPTIONS = { timeout: 45_000, interval: 20 };
+export { WAIT_OPTIONS };
 
 type Environment = Record<string, string>;
 
@@ -100,20 +101,13 @@ export async function createDeployment() {
     return rows;
   }
 
-  /** Blocks writes to the table, and so their request or job, until the result is called. */
-  async function lockTable(tableName: string) {
-    const transaction = await database.startTransaction().execute();
-    await sql`LOCK TABLE ${sql.table(tableName)} IN SHARE MODE`.execute(transaction);
-    return () => transaction.rollback().execute();
-  }
-
   return {
     context,
     database,
     spawnProcess,
     startProcess,
     killProcesses,
-    lockTable,
+    lockTable: (tableName: string) => lockTable(database, tableName),
     waitForBlockedQuery: () => vi.waitUntil(hasBlockedQuery, WAIT_OPTIONS),
     waitForEmptyAlertQueue: () =>
       vi.waitUntil(async () => (await listAlertJobs()).length === 0, WAIT_OPTIONS),

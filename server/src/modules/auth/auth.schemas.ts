@@ -1,21 +1,16 @@
 import { z } from 'zod';
-import { storableStringSchema } from '../../http/common.schemas.js';
+import { limitCodePoints, storableStringSchema } from '../../http/common.schemas.js';
 import { defineOperation } from '../../http/operation.js';
 import { personNameSchema, userSchema } from '../users/users.schemas.js';
 
 export const emailSchema = storableStringSchema
   .trim()
   .toLowerCase()
+  .normalize('NFC')
   .max(254)
   .regex(z.regexes.unicodeEmail, 'must be an e-mail address');
 
-export const passwordSchema = storableStringSchema
-  .normalize('NFC')
-  .refine((password) => {
-    const codePointCount = Array.from(password).length;
-    return codePointCount >= 8 && codePointCount <= 128;
-  }, 'length must be between 8 and 128 code points')
-  .meta({ minLength: 8, maxLength: 128 });
+export const passwordSchema = limitCodePoints(storableStringSchema.normalize('NFC'), 8, 128);
 
 /** A password to verify: a wrong length is a failed match, not invalid input. */
 export const attemptedPasswordSchema = storableStringSchema.normalize('NFC').min(1).max(512);

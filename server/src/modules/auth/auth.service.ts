@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
 import { hashPassword, verifyPassword } from '../passwords/password-hash.js';
 import { consumeRateLimit, resetRateLimit } from '../rate-limits/rate-limits.service.js';
-import { findCredentialsByEmail } from '../users/users.repository.js';
+import { findCredentialsByEmail, lockCredentials } from '../users/users.repository.js';
 import { getOwnAccount } from '../users/users.service.js';
 import type { sessionSchema, signInOperation, signUpOperation } from './auth.schemas.js';
 import { createSession, type IssuedSession } from './sessions.service.js';
@@ -38,6 +38,10 @@ export async function signUp(
   });
 }
 
+function rejectCredentials(): never {
+  throw new ProblemError('invalid_credentials', 'email and password do not match an account');
+}
+
 /** A suspended user may sign in, in order to read the notice or delete the account. */
 export async function signIn(
   context: AppContext,
@@ -49,9 +53,11 @@ export async function signIn(
   await consumeRateLimit(context, context.database, 'failed_sign_ins', limitSubject);
   const credentials = await findCredentialsByEmail(context.database, email);
   const isPasswordCorrect = await verifyPassword(credentials?.password_hash, password);
-  if (!credentials || !isPasswordCorrect) {
-    throw new ProblemError('invalid_credentials', 'email and password do not match an account');
-  }
+  if (!credentials || !isPasswordCorrect) rejectCredentials();
   await resetRateLimit(context, 'failed_sign_ins', limitSubject);
-  return createSession(context, context.database, credentials.id);
+  return context.database.transaction().execute(async (transaction) => {
+    // A password change during the check would otherwise not revoke this session.
+    if (!(await lockCredentials(transaction, credentials))) rejectCredentials();
+    return createSession(context, transaction, credentials.id);
+  });
 }

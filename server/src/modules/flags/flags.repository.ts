@@ -6,16 +6,6 @@ import type {
   ModerationCases,
 } from '../../db/database.generated.js';
 
-/** Serializes the flags of one user, so that a repeated request finds the first one's row. */
-export async function lockFlagger(transaction: Database, userId: string): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export function findCaseFlaggedBy(database: Database, flaggerId: string, targetId: string) {
   return database
     .selectFrom('abuse_flags')

@@ -5,12 +5,12 @@ import type { Database } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service.js';
+import { lockUser } from '../users/users.repository.js';
 import { TARGET_FINDERS } from './flag-targets.repository.js';
 import {
   findCaseFlaggedBy,
   insertFlag,
   listModeratorIds,
-  lockFlagger,
   upsertOpenCase,
 } from './flags.repository.js';
 import type { CreateFlagRequest } from './flags.schemas.js';
@@ -65,7 +65,8 @@ async function addFlagToCase(
 /** Returns the case that holds the caller's flag on the target. */
 export function createFlag(context: AppContext, flaggerId: string, request: CreateFlagRequest) {
   return context.database.transaction().execute(async (transaction) => {
-    await lockFlagger(transaction, flaggerId);
+    // A repeated request waits here, and then finds the first one's flag.
+    await lockUser(transaction, flaggerId);
     const earlierCase = await findCaseFlaggedBy(transaction, flaggerId, request.target_id);
     const { id, due_at } =
       earlierCase ?? (await addFlagToCase(context, transaction, flaggerId, request));

@@ -3,7 +3,7 @@ import { formatDisplayName } from './display-name.js';
 import { listRankedUsers, type RankedUser } from './leaderboard.repository.js';
 import { ALL_TIME_PERIOD, formatMonth } from './point-rules.js';
 
-function toLeaderboardRow(user: RankedUser) {
+function createLeaderboardRow(user: RankedUser) {
   return {
     user_id: user.user_id,
     rank: user.rank,
@@ -19,8 +19,8 @@ export async function getLeaderboard(context: AppContext, userId: string, period
     period === 'all' ? ALL_TIME_PERIOD : formatMonth(clock.now(), config.leaderboardTimeZone);
   const { leaders, caller } = await listRankedUsers(pool, storedPeriod, userId);
   return {
-    items: leaders.map(toLeaderboardRow),
+    items: leaders.map(createLeaderboardRow),
     next_cursor: null,
-    me: caller ? toLeaderboardRow(caller) : null,
+    me: caller ? createLeaderboardRow(caller) : null,
   };
 }

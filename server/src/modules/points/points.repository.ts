@@ -3,16 +3,6 @@ import type { BadgeCode } from '../../db/database.generated.js';
 import type { Database } from '../../db/database.js';
 import { ALL_TIME_PERIOD, type ActivityCounts } from './point-rules.js';
 
-/** Serializes the ledger changes of one user until the transaction ends. */
-export async function lockLedger(transaction: Database, userId: string): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export async function countRewardedNotes(
   database: Database,
   userId: string,

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { PointReason } from '../../db/database.generated.js';
 import type { Database } from '../../db/database.js';
+import { lockUser } from '../users/users.repository.js';
 import {
   BADGE_RULES,
   formatMonth,
@@ -11,7 +12,6 @@ import {
 import {
   countRewardedNotes,
   listBadges,
-  lockLedger,
   replaceBadges,
   sumLedger,
   updateTotals,
@@ -43,7 +43,7 @@ export async function awardPoints(
   transaction: Database,
   { itemId, userId, reason, isEmergency = false }: Award,
 ): Promise<void> {
-  await lockLedger(transaction, userId);
+  await lockUser(transaction, userId);
   const now = context.clock.now();
   if (reason === 'note') {
     const noteCount = await countRewardedNotes(transaction, userId, addMilliseconds(now, -DAY_MS));
@@ -78,7 +78,7 @@ async function setReversed(
     .returning('user_id')
     .executeTakeFirst();
   if (!event) return;
-  await lockLedger(transaction, event.user_id);
+  await lockUser(transaction, event.user_id);
   await recalculatePoints(context, transaction, event.user_id);
 }
 
