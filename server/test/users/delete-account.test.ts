@@ -9,8 +9,10 @@ import {
   createSighting,
   getReport,
   listPinIds,
+  postClaim,
 } from '../support/actions.js';
 import { registerDevice } from '../support/devices.js';
+import { lockTable, waitForBlockedQueries } from '../support/locks.js';
 import { uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser, TEST_PASSWORD } from '../support/test-user.js';
@@ -162,4 +164,19 @@ test('is open to a suspended user', async () => {
   const user = await createTestUser(server, { suspended: true });
 
   await user.delete('/me').expect(204);
+});
+
+test("does not deadlock with a concurrent claim on the user's report", async () => {
+  const [user, helper] = [await createTestUser(server), await createTestUser(server)];
+  const report = await createReport(user);
+  await createClaim(await createTestUser(server), report, 'owner_request');
+  const unlockClaims = await lockTable(server.database, 'help_claims');
+  const claimStatus = postClaim(helper, report, 'photo_verified').then(({ status }) => status);
+  await waitForBlockedQueries(server.database, 1);
+  const deletionStatus = user.delete('/me').then(({ status }) => status);
+  await waitForBlockedQueries(server.database, 2);
+
+  await unlockClaims();
+
+  expect(await Promise.all([claimStatus, deletionStatus])).toEqual([201, 204]);
 });

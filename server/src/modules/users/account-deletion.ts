@@ -7,6 +7,15 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
+    // A write to a report or notice locks it before its owner; the reverse order would deadlock.
+    for (const tableName of ['reports', 'lost_pets'] as const) {
+      await transaction
+        .selectFrom(tableName)
+        .select('id')
+        .where('owner_id', '=', userId)
+        .forNoKeyUpdate()
+        .execute();
+    }
     // The lock makes the user's concurrent writes finish first or fail, so none escapes the events.
     await transaction
       .selectFrom('users')
