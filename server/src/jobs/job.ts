@@ -9,8 +9,6 @@ export interface Job<TPayload = unknown> {
   name: string;
   /** The first run included. Attempt n + 1 follows e^n seconds after attempt n. */
   maxAttempts?: number;
-  /** Lower runs first. Defaults to 0. */
-  priority?: number;
   run(context: AppContext, payload: TPayload): Promise<void>;
 }
 
@@ -40,8 +38,7 @@ export async function enqueueJob<TPayload>(
     SELECT FROM graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS}::integer,
-      priority => ${job.priority ?? 0}::integer
+      max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS}::integer
     )
   `.execute(database);
 }

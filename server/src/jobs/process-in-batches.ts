@@ -1,8 +1,9 @@
 import type { Database } from '../db/database.js';
 
-const BATCH_SIZE = 200;
-/** Keeps one run short. A larger backlog continues in the job's next run. */
-const MAX_BATCH_COUNT = 100;
+/** One alert can cascade to 50,000 inbox rows, and a batch must end within the statement timeout. */
+const BATCH_SIZE = 20;
+/** Overlapping runs would occupy the worker and delay alerts. A backlog continues in the next run. */
+export const MAX_RUN_DURATION_MS = 30_000;
 
 interface DueRowQuery {
   limit(rowCount: number): {
@@ -19,7 +20,8 @@ export async function processInBatches(
   selectDueRows: (transaction: Database) => DueRowQuery,
   processRows: (transaction: Database, ids: string[]) => Promise<void>,
 ): Promise<void> {
-  for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex++) {
+  const deadline = performance.now() + MAX_RUN_DURATION_MS;
+  while (performance.now() < deadline) {
     const rowCount = await database.transaction().execute(async (transaction) => {
       const rows = await selectDueRows(transaction)
         .limit(BATCH_SIZE)

@@ -1,5 +1,6 @@
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS } from '../../src/clock.js';
+import { deleteMediaFilesJob } from '../../src/modules/media/media.jobs.js';
 import { uploadPhoto } from '../support/photos.js';
 import { createReportRequest, postReport } from '../support/reports.js';
 import { startTestServer } from '../support/test-server.js';
@@ -93,4 +94,20 @@ test('deletes a file on the next run after the media store failed', async () => 
   await server.runPeriodicJobs();
 
   expect(await server.listMediaFiles()).toEqual([]);
+});
+
+test('deletes the other files of a backlog when one cannot be deleted', async () => {
+  const rows = Array.from({ length: 60 }, (_, index) => ({ storage_key: `key${100 + index}` }));
+  await server.database.insertInto('media_deletions').values(rows).execute();
+  const deleteFile = vi
+    .spyOn(server.context.mediaStore, 'delete')
+    .mockImplementation(async (fileName) => {
+      if (fileName.startsWith('key100')) throw new Error('permission denied');
+    });
+  onTestFinished(() => deleteFile.mockRestore());
+
+  await expect(deleteMediaFilesJob.run(server.context)).rejects.toThrow('permission denied');
+
+  const queuedRows = await server.database.selectFrom('media_deletions').selectAll().execute();
+  expect(queuedRows).toEqual([{ storage_key: 'key100' }]);
 });
