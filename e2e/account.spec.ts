@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
+import { openProfileRow } from './support/community';
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -9,11 +10,6 @@ async function signIn(page: Page, { email, password }: { email: string; password
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
-}
-
-async function openFromProfile(page: Page, rowName: string) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, rowName).click();
 }
 
 async function deleteAccount(page: Page) {
@@ -85,7 +81,7 @@ test('changing the password signs out only the other phone', async ({ api, openP
   const otherPhone = await openPhone(user);
   const phone = await openPhone(user);
 
-  await openFromProfile(phone.page, 'Change password');
+  await openProfileRow(phone.page, 'Change password');
   await getField(phone.page, 'Current password').fill(user.password);
   await getField(phone.page, 'New password').fill('a replacement password');
   await getButton(phone.page, 'Save password').click();
@@ -124,7 +120,7 @@ test("acceptance check 12: after account deletion, sign-in fails and the user's 
   await expect(pin).toBeVisible();
   const { page } = await openPhone(user);
 
-  await openFromProfile(page, 'Delete account');
+  await openProfileRow(page, 'Delete account');
   await deleteAccount(page);
   await signIn(page, user);
 

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { gradients } from '@/theme';
 import type { TabParamList } from '@/types/navigation.types';
+import { mergeClassNames } from '@/utils/class-names';
 import { playHaptic } from '@/utils/feedback';
 
 type TabName = keyof TabParamList;
@@ -70,6 +72,7 @@ interface TabButtonProps {
 
 function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const tone = isSelected ? 'primary' : 'muted';
   const icon = TAB_ICONS[name];
   return (
@@ -78,7 +81,10 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-w-11 grow items-center justify-end gap-1 rounded-control px-0.5 pb-1.5 pt-3"
+      className={mergeClassNames(
+        'min-w-11 grow items-center justify-end gap-1 rounded-control pb-1.5 pt-3',
+        isLargeText ? 'px-3' : 'px-0.5',
+      )}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Text variant="tag" tone={tone}>

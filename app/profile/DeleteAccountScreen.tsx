@@ -52,14 +52,6 @@ export function DeleteAccountScreen() {
         title={t('delete.title')}
         message={t('delete.message')}
       />
-      <Card className="gap-3.5">
-        {DELETED_DATA.map(({ key, icon }) => (
-          <View key={key} className="flex-row gap-3">
-            <Icon name={icon} tone="muted" />
-            <Text>{t(`delete.data.${key}`)}</Text>
-          </View>
-        ))}
-      </Card>
       <TextField
         label={t('delete.confirmation', { word: CONFIRMATION_WORD })}
         value={confirmation}
@@ -69,6 +61,17 @@ export function DeleteAccountScreen() {
         autoComplete="off"
         returnKeyType="done"
       />
+      <Card className="gap-3.5">
+        <Text role="heading" variant="strong">
+          {t('delete.dataTitle')}
+        </Text>
+        {DELETED_DATA.map(({ key, icon }) => (
+          <View key={key} className="flex-row gap-3">
+            <Icon name={icon} tone="muted" />
+            <Text>{t(`delete.data.${key}`)}</Text>
+          </View>
+        ))}
+      </Card>
     </ScrollScreen>
   );
 }

@@ -23,6 +23,7 @@ export function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
   function renderItem(item: MapItem) {
     return item.kind === 'report' ? (
       <ReportCard
+        showsOpenStatus
         report={item}
         onPress={() => navigation.navigate('ReportDetail', { reportId: item.id })}
       />

@@ -10,15 +10,18 @@ import { EmergencyTag, NeedTag, StatusTag } from './tags';
 interface ReportCardProps {
   report: ReportCardData;
   distanceMeters?: number | null;
+  /** Tags an open report too, for lists that mix statuses. */
+  showsOpenStatus?: boolean;
   onPress?: () => void;
 }
 
-export function ReportCard({ report, distanceMeters, onPress }: ReportCardProps) {
+export function ReportCard({ report, distanceMeters, showsOpenStatus, onPress }: ReportCardProps) {
   const { t } = useTranslation();
   const now = useServerTime();
   const { status, need, responders, helper, note_count: noteCount } = report;
   const isOpen = status === 'open';
   const isHelped = status === 'helped';
+  const showsStatus = !isOpen || showsOpenStatus;
   const isEmergency = isOpen && report.is_emergency;
 
   const statusLabel =
@@ -42,10 +45,10 @@ export function ReportCard({ report, distanceMeters, onPress }: ReportCardProps)
         <>
           {isEmergency && <EmergencyTag />}
           {!isHelped && <NeedTag need={need} />}
-          {!isOpen && <StatusTag status={status} label={statusLabel} />}
+          {showsStatus && <StatusTag status={status} label={statusLabel} />}
         </>
       }
-      tagLabels={[isEmergency && t('emergency'), t(`need.${need}`), !isOpen && statusLabel]}
+      tagLabels={[isEmergency && t('emergency'), t(`need.${need}`), showsStatus && statusLabel]}
       title={report.description}
       details={[
         typeof distanceMeters === 'number' && formatDistance(distanceMeters),

@@ -19,8 +19,13 @@ export function Header({ title, leading = 'back', onLeadingPress, trailing }: He
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  // Large text gets its own row and a smaller base size, which leaves room for a list below.
   const heading = title !== undefined && (
-    <Text role="heading" variant="subheading" className={isLargeText ? 'pt-1' : 'text-center'}>
+    <Text
+      role="heading"
+      variant={isLargeText ? 'label' : 'subheading'}
+      className={isLargeText ? 'pt-1' : 'text-center'}
+    >
       {title}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { i18n } from '@/locales/i18n';
 import { useTheme, type Tone } from '@/theme';
@@ -22,14 +22,16 @@ interface AvatarProps {
 /** The initial of `name` in a circle that grows with the text size. Screen readers skip it. */
 export function Avatar({ name, size = 36, tone = selectTone(name) }: AvatarProps) {
   const { soft } = useTheme().tones[tone];
+  const lineHeight = size * 0.55;
+  const diameter = Math.max(size, lineHeight * useWindowDimensions().fontScale);
   const [initial = ''] = name;
   return (
     <View
       aria-hidden
-      className="items-center justify-center rounded-full px-2"
-      style={{ minWidth: size, minHeight: size, backgroundColor: soft }}
+      className="items-center justify-center rounded-full"
+      style={{ minWidth: diameter, minHeight: diameter, backgroundColor: soft }}
     >
-      <Text variant="strong" tone={tone} style={{ fontSize: size * 0.4, lineHeight: size * 0.55 }}>
+      <Text variant="strong" tone={tone} style={{ fontSize: size * 0.4, lineHeight }}>
         {initial.toLocaleUpperCase(i18n.language)}
       </Text>
     </View>

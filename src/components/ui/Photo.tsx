@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -17,6 +17,7 @@ interface PhotoProps {
   label: string | null;
   size?: 'thumbnail' | 'full';
   contentFit?: ImageContentFit;
+  onLoad?: ImageProps['onLoad'];
   className?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -33,6 +34,7 @@ export function Photo({
   label,
   size = 'full',
   contentFit = 'cover',
+  onLoad,
   className,
   style,
 }: PhotoProps) {
@@ -67,6 +69,7 @@ export function Photo({
           recyclingKey={imageSource.cacheKey}
           contentFit={contentFit}
           transition={150}
+          onLoad={onLoad}
           onError={() => setFailedUri(imageSource.uri)}
           style={StyleSheet.absoluteFill}
         />
