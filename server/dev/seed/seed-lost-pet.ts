@@ -61,8 +61,8 @@ export async function seedLostPet(seeder: Seeder, lostPet: DemoLostPet): Promise
   await seedPhotos(seeder, 'lost_pet', id, lostPet);
   for (const sighting of sightings) await seedSighting(seeder, { ...lostPet, id }, sighting);
   if (reunionAgeMinutes !== undefined) {
-    const spotters = sightings.map((sighting) => sighting.user);
-    await seedNotification(seeder, { user, ageMinutes: reunionAgeMinutes }, spotters, {
+    const reporterKeys = sightings.map((sighting) => sighting.user);
+    await seedNotification(seeder, { user, ageMinutes: reunionAgeMinutes }, reporterKeys, {
       type: 'lost_pet_found',
       lost_pet_id: id,
     });

@@ -31,7 +31,7 @@ function selectClaims(database: Database, now: Date) {
 
 export type ClaimRow = NonNullable<Awaited<ReturnType<typeof findClaim>>>;
 
-export function toClaimResponse(row: ClaimRow): HelpClaim {
+export function createClaimResponse(row: ClaimRow): HelpClaim {
   const { helper_id, first_name, state, created_at } = row;
   return {
     id: row.id,
@@ -84,7 +84,7 @@ export async function listClaims(
     .orderBy('help_claims.created_at')
     .orderBy('help_claims.id')
     .execute();
-  return rows.map(toClaimResponse);
+  return rows.map(createClaimResponse);
 }
 
 /** Stores the helper's claim as pending, in place of any earlier one, and returns its id. */

@@ -18,7 +18,7 @@ import {
   findClaim,
   findOwnClaim,
   setClaimState,
-  toClaimResponse,
+  createClaimResponse,
   upsertPendingClaim,
 } from './claims.repository.js';
 import type { CreateClaimRequest, HelpClaim } from './claims.schemas.js';
@@ -62,7 +62,7 @@ export function createClaim(
     const existingClaim = await findOwnClaim(transaction, reportId, helperId, now);
     if (existingClaim && !(report.status === 'open' && canReplaceClaim(existingClaim, method))) {
       if (existingClaim.method === method) {
-        return { claim: toClaimResponse(existingClaim), isNew: false };
+        return { claim: createClaimResponse(existingClaim), isNew: false };
       }
       assertReportStatus(report, ['open']);
       throw new ProblemError('claim_not_allowed', `the caller's claim is ${existingClaim.state}`);
@@ -87,7 +87,7 @@ export function createClaim(
     });
     await publishReportChanges(context, transaction, [reportId]);
     const claim = await requireClaim(context, transaction, id, helperId);
-    return { claim: toClaimResponse(claim), isNew: true };
+    return { claim: createClaimResponse(claim), isNew: true };
   });
 }
 
@@ -127,6 +127,6 @@ export function decideClaim(
       reportId,
     });
     await publishReportChanges(context, transaction, [reportId]);
-    return toClaimResponse({ ...claim, state: decision });
+    return createClaimResponse({ ...claim, state: decision });
   });
 }

@@ -21,7 +21,7 @@ function selectReadableLostPets(database: Database, viewerId: string) {
 
 type LostPetRow = Awaited<ReturnType<ReturnType<typeof selectReadableLostPets>['execute']>>[number];
 
-function toLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
+function createLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
   return {
     kind: 'lost_pet',
     id: row.id,
@@ -41,10 +41,10 @@ function toLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
   };
 }
 
-async function toLostPetCards(context: AppContext, rows: LostPetRow[]): Promise<LostPetCard[]> {
+async function createLostPetCards(context: AppContext, rows: LostPetRow[]): Promise<LostPetCard[]> {
   const ids = rows.map((row) => row.id);
   const photosById = await listPhotosByParent(context, 'lost_pet', ids);
-  return rows.map((row) => toLostPetCard(row, photosById.get(row.id) ?? []));
+  return rows.map((row) => createLostPetCard(row, photosById.get(row.id) ?? []));
 }
 
 /** The cards of those `ids` that `viewerId` may read, in any order. */
@@ -57,7 +57,7 @@ export async function listLostPetCards(
   const rows = await selectReadableLostPets(context.database, viewerId)
     .where('lost_pets.id', '=', sql<string>`ANY(${ids})`)
     .execute();
-  return toLostPetCards(context, rows);
+  return createLostPetCards(context, rows);
 }
 
 export async function listOwnLostPetCards(
@@ -69,7 +69,7 @@ export async function listOwnLostPetCards(
     selectReadableLostPets(context.database, ownerId).where('owner_id', '=', ownerId),
     { cursor, timeColumn: 'lost_pets.created_at', idColumn: 'lost_pets.id' },
   );
-  return { items: await toLostPetCards(context, rows), next_cursor };
+  return { items: await createLostPetCards(context, rows), next_cursor };
 }
 
 export async function findLostPet(
@@ -82,5 +82,5 @@ export async function findLostPet(
     .executeTakeFirst();
   if (!row) return undefined;
   const photos = await listPhotos(context, 'lost_pet', lostPetId);
-  return { ...toLostPetCard(row, photos), contact_note: row.contact_note };
+  return { ...createLostPetCard(row, photos), contact_note: row.contact_note };
 }

@@ -13,7 +13,7 @@ function selectReadableNotes(database: Database, viewerId: string) {
 
 type NoteRow = Awaited<ReturnType<ReturnType<typeof selectReadableNotes>['execute']>>[number];
 
-function toNoteResponse(row: NoteRow): Note {
+function createNoteResponse(row: NoteRow): Note {
   return {
     id: row.id,
     report_id: row.report_id,
@@ -27,7 +27,7 @@ export async function findNote(database: Database, noteId: string, viewerId: str
   const row = await selectReadableNotes(database, viewerId)
     .where('notes.id', '=', noteId)
     .executeTakeFirst();
-  return row && toNoteResponse(row);
+  return row && createNoteResponse(row);
 }
 
 export async function listNotePage(
@@ -40,5 +40,5 @@ export async function listNotePage(
     selectReadableNotes(database, viewerId).where('report_id', '=', reportId),
     { cursor, timeColumn: 'notes.created_at', idColumn: 'notes.id' },
   );
-  return { items: rows.map(toNoteResponse), next_cursor };
+  return { items: rows.map(createNoteResponse), next_cursor };
 }

@@ -17,7 +17,10 @@ function selectReadableSightings(database: Database, viewerId: string) {
 
 type SightingRows = Awaited<ReturnType<ReturnType<typeof selectReadableSightings>['execute']>>;
 
-async function toSightingResponses(context: AppContext, rows: SightingRows): Promise<Sighting[]> {
+async function createSightingResponses(
+  context: AppContext,
+  rows: SightingRows,
+): Promise<Sighting[]> {
   const ids = rows.map((row) => row.id);
   const photosById = await listPhotosByParent(context, 'sighting', ids);
   return rows.map((row) => ({
@@ -37,7 +40,7 @@ export async function findSighting(context: AppContext, sightingId: string, view
   const rows = await selectReadableSightings(context.database, viewerId)
     .where('sightings.id', '=', sightingId)
     .execute();
-  const [sighting] = await toSightingResponses(context, rows);
+  const [sighting] = await createSightingResponses(context, rows);
   return sighting;
 }
 
@@ -51,7 +54,7 @@ export async function listSightingPage(
     selectReadableSightings(context.database, viewerId).where('lost_pet_id', '=', lostPetId),
     { cursor, timeColumn: 'sightings.observed_at', idColumn: 'sightings.id' },
   );
-  return { items: await toSightingResponses(context, rows), next_cursor };
+  return { items: await createSightingResponses(context, rows), next_cursor };
 }
 
 export async function listSightingReporterIds(database: Database, lostPetId: string) {
