@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.js';
 import { notificationSchema } from '../../src/modules/notifications/notifications.schemas.js';
 import { notifyUsers } from '../../src/modules/notifications/notify.js';
+import { createNote } from '../support/actions.js';
 import { blockUser } from '../support/blocks.js';
 import { registerDevice } from '../support/devices.js';
 import { insertReports } from '../support/reports.js';
@@ -64,6 +65,27 @@ describe('notifyUsers', () => {
     await notifyRecipient();
 
     expect(await database.selectFrom('notifications').selectAll().execute()).toEqual([]);
+  });
+
+  it('skips a user whose account is being deleted instead of waiting', async () => {
+    const deletion = await database.startTransaction().execute();
+    await deletion.deleteFrom('users').where('id', '=', recipient.id).execute();
+
+    await notifyRecipient();
+    await deletion.rollback().execute();
+
+    expect(await getInbox()).toEqual(EMPTY_INBOX);
+  });
+
+  it("does not push a third user's note to a follower who blocked the report's owner", async () => {
+    await registerDevice(recipient);
+    await createNote(recipient, { id: reportId });
+    await blockUser(recipient, actor);
+
+    await createNote(await createTestUser(server), { id: reportId });
+    await server.runQueuedJobs();
+
+    expect(server.pushGateway.sends).toEqual([]);
   });
 
   it('adds one row for a repeated recipient', async () => {

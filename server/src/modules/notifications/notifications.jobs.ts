@@ -6,6 +6,7 @@ import type { AppContext } from '../../context.js';
 import { MAX_PUSH_BATCH_SIZE } from '../../gateways/push-gateway.js';
 import { languageSchema, type Language } from '../../http/common.schemas.js';
 import { defineJob, definePeriodicJob, enqueueJob } from '../../jobs/job.js';
+import { processInBatches } from '../../jobs/process-in-batches.js';
 import { findDeliverableEvent, type NotificationEvent } from './notification-events.js';
 import { createMessage } from './notification-messages.js';
 import {
@@ -99,10 +100,16 @@ export const alertNearbyUsersJob = defineJob<{ eventId: string }>({
 export const purgeNotificationsJob = definePeriodicJob({
   name: 'purge_notifications',
   schedule: '*/10 * * * *',
-  async run({ database, clock }) {
-    await database
-      .deleteFrom('notification_events')
-      .where('created_at', '<=', addMilliseconds(clock.now(), -INBOX_RETENTION_MS))
-      .execute();
-  },
+  run: ({ database, clock }) =>
+    processInBatches(
+      database,
+      (transaction) =>
+        transaction
+          .selectFrom('notification_events')
+          .select('id')
+          .where('created_at', '<=', addMilliseconds(clock.now(), -INBOX_RETENTION_MS)),
+      async (transaction, ids) => {
+        await transaction.deleteFrom('notification_events').where('id', 'in', ids).execute();
+      },
+    ),
 });

@@ -52,8 +52,9 @@ export async function notifyUsers(
     .select('id')
     .where('id', '=', sql<string>`ANY(${notification.recipientIds})`)
     .where(canBeNotified(notification.actorId, 'users.id'))
-    // A concurrent account deletion would otherwise fail the insert below.
+    // Skips an account that is being deleted: waiting for it could deadlock on the report's row.
     .forKeyShare()
+    .skipLocked()
     .execute();
   if (recipients.length === 0) return;
 

@@ -39,12 +39,14 @@ export function selectFollowers() {
     UNION SELECT helper_id FROM help_claims WHERE report_id = reports.id AND helper_id IS NOT NULL`;
 }
 
-/** Followers who have not muted the report. */
+/** Followers who have neither muted the report nor blocked its owner. */
 export async function listFollowerIds(database: Database, reportId: string): Promise<string[]> {
   const { rows } = await sql<{ user_id: string }>`
     SELECT user_id FROM reports, LATERAL (${selectFollowers()}) AS followers
     WHERE reports.id = ${reportId}
     EXCEPT SELECT user_id FROM report_mutes WHERE report_id = ${reportId}
+    EXCEPT SELECT blocker_id FROM blocks JOIN reports ON owner_id = blocked_id
+    WHERE reports.id = ${reportId}
   `.execute(database);
   return rows.map((row) => row.user_id);
 }

@@ -3,13 +3,13 @@ import type { AppContext } from '../../context.js';
 import { createIdempotently } from '../../db/idempotency.js';
 import { paginateByTime } from '../../db/pagination.js';
 import { publishReportChanges } from '../../events/publish.js';
-import { ProblemError } from '../../http/problem.js';
 import { listClaims } from '../claims/claims.repository.js';
 import { findHotline } from '../hotlines/hotlines.service.js';
 import { attachPhotos, replacePhotos } from '../media/photos.service.js';
 import { alertNearbyUsers } from '../notifications/notify.js';
 import { awardPoints } from '../points/points.service.js';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service.js';
+import { assertReportOwner, assertReportStatus } from '../report-lifecycle/report-guards.js';
 import { clampObservedAt } from './observed-at.js';
 import { createReportCard, selectReportCards } from './report-cards.js';
 import {
@@ -111,12 +111,8 @@ export async function updateReport(
   await context.database.transaction().execute(async (transaction) => {
     const now = context.clock.now();
     const report = await requireReport(transaction, reportId, userId, now, { lock: true });
-    if (report.owner_id !== userId) {
-      throw new ProblemError('forbidden', 'only the owner can edit a report');
-    }
-    if (report.status !== 'open') {
-      throw new ProblemError('invalid_state', `report status (${report.status}) must be open`);
-    }
+    assertReportOwner(report, userId);
+    assertReportStatus(report, ['open']);
     if (Object.keys(request).length === 0) return;
 
     const isFirstEmergency = changes.is_emergency === true && !report.was_emergency;
