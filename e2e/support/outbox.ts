@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { openProfileRow } from './community';
 import { addPhoto, advanceToLocationStep, getButton } from './compose';
 import type { Phone } from './phone';
 import { t } from './translation';
@@ -20,10 +21,8 @@ export async function queueReport(page: Page, input?: ReportInput): Promise<void
   await getButton(page, t('compose:result.actions.map')).click();
 }
 
-export async function openMyReports(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
-  await page.getByRole('button', { name: t('outbox:title') }).click();
-  await expect(page.getByRole('heading', { name: t('outbox:title') })).toBeVisible();
+export function openMyReports(page: Page): Promise<void> {
+  return openProfileRow(page, t('outbox:title'));
 }
 
 export async function openInbox(page: Page): Promise<void> {
