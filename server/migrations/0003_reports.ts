@@ -40,6 +40,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX reports_pins ON reports USING gist (point(lng, lat))
       INCLUDE (id, owner_id, lat, lng, need, is_emergency, status, helped_at, last_activity_at)
       WHERE status IN ('open', 'helped');
+    -- Clusters read many rows, which a B-tree returns in less than half the time of GiST.
+    CREATE INDEX reports_clusters ON reports (lng)
+      INCLUDE (lat, last_activity_at, owner_id, need, status, is_emergency, helped_at)
+      WHERE status IN ('open', 'helped');
     CREATE INDEX ON reports (helped_at) WHERE status = 'helped';
     CREATE INDEX ON reports (last_activity_at) WHERE status = 'open' AND NOT is_emergency;
     CREATE INDEX ON reports (closed_at) WHERE status IN ('closed', 'withdrawn');

@@ -27,7 +27,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON lost_pets (owner_id, created_at);
     CREATE INDEX lost_pets_pins ON lost_pets USING gist (point(lng, lat))
-      INCLUDE (id, owner_id, lat, lng) WHERE status = 'active';
+      INCLUDE (id, owner_id, lat, lng, status) WHERE status = 'active';
     CREATE INDEX ON lost_pets (closed_at) WHERE status = 'closed';
     CREATE INDEX ON lost_pets (hidden_at) WHERE status = 'hidden';
 

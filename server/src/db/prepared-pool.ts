@@ -1,8 +1,11 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 /** Bounds each connection's plan cache if a query's text varies, as with an IN list. */
 export const MAX_PREPARED_STATEMENT_COUNT = 300;
+
+/** Put before a read whose best plan depends on its parameters; it is then not prepared. */
+export const PLAN_EACH_CALL = sql`/* unprepared */`;
 
 const READ_STATEMENT = /^\s*(select|with)\b/i;
 /** The SQLSTATE of "cached plan must not change result type". */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createDatabase, createPool } from '../../src/db/database.js';
-import { MAX_PREPARED_STATEMENT_COUNT } from '../../src/db/prepared-pool.js';
+import { MAX_PREPARED_STATEMENT_COUNT, PLAN_EACH_CALL } from '../../src/db/prepared-pool.js';
 import { createTestDatabase } from '../support/test-database.js';
 
 const databaseUrl = await createTestDatabase();
@@ -25,6 +25,12 @@ describe('the prepared pool', () => {
 
     expect(rows).toEqual([{ value: 2 }]);
     expect(await countPreparedStatements()).toBe(1);
+  });
+
+  it('does not prepare a read that starts with PLAN_EACH_CALL', async () => {
+    await sql`${PLAN_EACH_CALL} SELECT ${1}::integer`.execute(database);
+
+    expect(await countPreparedStatements()).toBe(0);
   });
 
   it('runs reads unprepared past the statement limit', async () => {

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { deriveReportClosedAt, isLostPetOnMap, isReportOnMap } from '../visibility/visibility.js';
+import { deriveHelpedExpiry, isLostPetOnMap, isReportOnMap } from '../visibility/visibility.js';
 import type { MapItemKind, Pin } from './map.schemas.js';
 
 export interface LayerRow extends Pin {
@@ -12,6 +12,7 @@ export interface MapLayer {
   kind: MapItemKind;
   /** The most pins and clusters, taken together, in one response. */
   maxMarkerCount: number;
+  /** Reads only columns that the table's pin index includes. */
   selectRows(now: Date): RawBuilder<LayerRow>;
 }
 
@@ -21,7 +22,7 @@ export const reportLayer: MapLayer = {
   selectRows: (now) => sql`
     SELECT id, 'report' AS kind, lat, lng, need, is_emergency, status::text,
       CASE WHEN status = 'helped' THEN
-        to_char(${deriveReportClosedAt()} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        to_char(${deriveHelpedExpiry()} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
       END AS expires_at,
       owner_id, ${isReportOnMap(now)} AS is_on_map
     FROM reports`,

@@ -2,6 +2,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.js';
 import type { Coordinate } from '../../db/geography.js';
 import { PAGE_SIZE, type CursorKey } from '../../db/pagination.js';
+import { PLAN_EACH_CALL } from '../../db/prepared-pool.js';
 import type { Need } from '../../http/common.schemas.js';
 import { isNotBlockedBy } from '../visibility/visibility.js';
 import { splitAtAntimeridian, type Bbox } from './bbox.js';
@@ -24,13 +25,23 @@ export interface SerializedPins {
 
 const IS_OPEN_EMERGENCY = sql<SqlBool>`(is_emergency AND status = 'open')`;
 
+/** Uses the GiST index, which finds the few items of a small box fastest. */
+function isInBox({ west, south, east, north }: Bbox) {
+  return sql<SqlBool>`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
+}
+
+/** Equals `isInBox` but uses the B-tree index, which reads the many items of a large box fastest. */
+function isInRanges({ west, south, east, north }: Bbox) {
+  return sql<SqlBool>`lng BETWEEN ${west} AND ${east} AND lat BETWEEN ${south} AND ${north}`;
+}
+
 /** One index-only scan per box; an OR of two boxes would have to read the table. */
-function selectMatches(layer: MapLayer, { viewerId, now, bbox, need }: MapFilter) {
+function selectMatches(layer: MapLayer, filter: MapFilter, isInside = isInBox) {
+  const { viewerId, now, bbox, need } = filter;
   const scans = splitAtAntimeridian(bbox).map(
-    ({ west, south, east, north }) => sql`
+    (box) => sql`
       SELECT * FROM (${layer.selectRows(now)}) AS item
-      WHERE point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))
-        AND is_on_map AND ${isNotBlockedBy(viewerId, 'owner_id')}
+      WHERE ${isInside(box)} AND is_on_map AND ${isNotBlockedBy(viewerId, 'owner_id')}
         ${need ? sql`AND need = ${need}` : sql``}`,
   );
   return sql.join(scans, sql` UNION ALL `);
@@ -82,11 +93,11 @@ export async function listCellGroups(
 ): Promise<CellGroup[]> {
   // The offsets make the values non-negative, and keep a subnormal coordinate from underflowing.
   const { rows } = await sql<CellGroup>`
-    SELECT floor((lng + 180) / ${cellSize}) AS column_index,
+    ${PLAN_EACH_CALL} SELECT floor((lng + 180) / ${cellSize}) AS column_index,
       floor((lat + 90) / ${cellSize}) AS row_index,
       ${IS_OPEN_EMERGENCY} AS is_emergency,
       count(*)::integer AS count, sum(lat) AS lat_sum, sum(lng) AS lng_sum
-    FROM (${selectMatches(layer, filter)}) AS match
+    FROM (${selectMatches(layer, filter, isInRanges)}) AS match
     GROUP BY 1, 2, 3
   `.execute(database);
   return rows;

@@ -43,10 +43,14 @@ export function deriveReportStatus(now: Date): RawBuilder<ReportStatus> {
     ELSE reports.status END`;
 }
 
+export function deriveHelpedExpiry(): RawBuilder<Date | null> {
+  return sql`(reports.helped_at + ${createInterval(HELPED_WINDOW_MS)})`;
+}
+
 /** When a report closed, or will close without further activity. NULL for an open emergency. */
 export function deriveReportClosedAt(): RawBuilder<Date | null> {
   return sql`CASE
-    WHEN reports.status = 'helped' THEN reports.helped_at + ${createInterval(HELPED_WINDOW_MS)}
+    WHEN reports.status = 'helped' THEN ${deriveHelpedExpiry()}
     WHEN reports.status = 'open' AND NOT reports.is_emergency
       THEN reports.last_activity_at + ${createInterval(REPORT_IDLE_TIMEOUT_MS)}
     ELSE reports.closed_at END`;
