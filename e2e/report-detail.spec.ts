@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { addFlag } from './support/community';
 import { getButton, getTextField } from './support/compose';
 import { addNote } from './support/detail';
 
@@ -64,6 +65,20 @@ test("a report disappears while open when its owner's account is deleted", async
   await expect(phone.page.getByText('This report is no longer available')).toBeVisible();
 });
 
+test('the owner of a report that is hidden while open is told why', async ({ api, openPhone }) => {
+  const owner = await api.createUser();
+  const moderator = await api.createUser({ role: 'moderator' });
+  const report = await owner.createReport();
+  const flag = await addFlag(await api.createUser(), 'report', report);
+  const phone = await openPhone(owner);
+  await phone.openFromMap(report.description);
+  await expect(phone.page.getByText(/No updates yet/)).toBeVisible();
+
+  await moderator.request('post', `/flags/${flag.id}/resolve`, { action: 'hide' });
+
+  await expect(phone.page.getByText('Hidden by a moderator')).toBeVisible();
+});
+
 test('a report is polled while its stream is down', async ({ api, openPhone, advanceTime }) => {
   const owner = await api.createUser();
   const report = await owner.createReport();
@@ -88,7 +103,10 @@ test('a double tap zooms the photo viewer', async ({ api, openPhone }) => {
   const { width, height } = page.viewportSize()!;
   await expect(photo).toBeVisible();
 
+  // The gesture's time limits run on the page's clock, which must not depend on the machine's speed.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
   await page.mouse.dblclick(width / 2, height / 2);
+  await page.clock.resume();
 
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(2 * width);
 });

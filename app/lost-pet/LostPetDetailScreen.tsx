@@ -35,7 +35,7 @@ export function LostPetDetailScreen({ navigation, route }: RootScreenProps<'Lost
   const isActive = lostPet.status === 'active';
   const editAction: SheetAction = {
     label: t('common:actions.edit'),
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     onPress: () => navigation.navigate('EditLostPet', { lostPetId }),
   };
   const actions: SheetAction[] = [

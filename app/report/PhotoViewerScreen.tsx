@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { FittedPhoto } from '@/components/detail/FittedPhoto';
 import { OverlayLabel } from '@/components/detail/OverlayLabel';
-import { IconButton, Photo } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import type { RootScreenProps } from '@/types/navigation.types';
 import { announceMessage } from '@/utils/feedback';
 
@@ -16,7 +17,6 @@ const MAX_ZOOM_SCALE = 4;
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation(['report', 'common']);
   const { photos, index: initialIndex } = route.params;
-  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -47,15 +47,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         maxScale={MAX_ZOOM_SCALE}
         keyExtractor={(photo) => photo.id}
         onIndexChange={setCurrentIndex}
-        renderItem={(photo, index) => (
-          <Photo
-            source={photo}
-            label={getPhotoLabel(index)}
-            contentFit="contain"
-            className="bg-black"
-            style={{ width, height }}
-          />
-        )}
+        renderItem={(photo, index) => <FittedPhoto source={photo} label={getPhotoLabel(index)} />}
       />
       {total > 1 && (
         <View

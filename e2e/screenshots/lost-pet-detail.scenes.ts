@@ -1,7 +1,9 @@
+import type { LostPetCard } from '@/types/api.types';
 import { expect, offsetCoordinate, scene, t } from '../support';
 import { getButton } from '../support/compose';
 import {
   addSighting,
+  createLaunchTap,
   LONGEST_NAME,
   MIXED_SCRIPT_TEXT,
   repeatText,
@@ -9,9 +11,13 @@ import {
 } from '../support/detail';
 
 scene('lost pet detail for its owner', async ({ api, openPhone, capture }) => {
-  const phone = await openPhone(await api.signIn('camila@example.com'));
+  const owner = await api.signIn('camila@example.com');
+  const notices: LostPetCard[] = (await owner.request('get', '/me/lostpets')).items;
+  const phone = await openPhone(
+    owner,
+    createLaunchTap(notices.find(({ name }) => name === 'Mishi')!),
+  );
   const { page } = phone;
-  await phone.openFromMap(/Mishi/);
   const heading = page.getByRole('heading', { name: t('card.sightings', { count: 2 }) });
   await expect(heading).toBeVisible();
   await capture(phone, 'lost-pet-detail-owner');

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import type { ReportCard } from '@/types/api.types';
 import { DEMO_POSITION, expect, scene, t } from '../support';
 import { getButton, getTextField } from '../support/compose';
 import {
   addNote,
+  createLaunchTap,
   LONGEST_NAME,
   MIXED_SCRIPT_TEXT,
   repeatText,
@@ -48,11 +49,14 @@ scene('photo viewer', async ({ api, openPhone, capture }) => {
 });
 
 scene('report detail for its owner', async ({ api, openPhone, capture }) => {
-  const phone = await openPhone(await api.signIn('camila@example.com'));
+  const owner = await api.signIn('camila@example.com');
+  const reports: ReportCard[] = (await owner.request('get', '/me/reports')).items;
+  const report = reports.find(({ description }) => description.startsWith('Ginger tabby'))!;
+  const phone = await openPhone(owner, createLaunchTap(report));
   const { page } = phone;
-  await phone.openFromMap(/Ginger tabby/);
   const approveButton = getButton(page, t('report:claims.approveLabel', { name: 'Sofía' }));
   await expect(approveButton).toBeVisible();
+  await approveButton.scrollIntoViewIfNeeded();
   await capture(phone, 'report-detail-owner');
 
   await approveButton.click();
@@ -93,27 +97,21 @@ scene('report detail behind a notification', async ({ api, openPhone, capture })
   const phone = await openPhone(volunteer, { position: { lat: 10, lng: 10 } });
   const { page } = phone;
   const report = await owner.createReport();
-  const launchTap = {
-    id: randomUUID(),
-    type: 'report_nearby',
-    subject_type: 'report',
-    subject_id: report.id,
-  };
-  await phone.setDevice({ launchTap });
+  await phone.setDevice(createLaunchTap(report));
   await phone.stallRequests(REPORT_REQUESTS);
   await phone.launchApp();
   await expect(getButton(page, t('actions.back'))).toBeVisible();
   await capture(phone, 'report-detail-loading');
 
   await phone.failRequests(REPORT_REQUESTS);
-  await phone.setDevice({ launchTap });
+  await phone.setDevice(createLaunchTap(report));
   await phone.launchApp();
   await expect(getHeading(page, t('state.errorTitle'))).toBeVisible();
   await capture(phone, 'report-detail-error');
 
   await owner.request('post', `/reports/${report.id}/withdraw`);
   await phone.restoreRequests();
-  await phone.setDevice({ launchTap });
+  await phone.setDevice(createLaunchTap(report));
   await phone.launchApp();
   await expect(getHeading(page, t('report:gone.title'))).toBeVisible();
   await capture(phone, 'report-detail-gone');

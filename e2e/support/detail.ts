@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator } from '@playwright/test';
-import type { CreateSightingRequest, LostPet, Report } from '@/types/api.types';
+import type { CreateSightingRequest, LostPet, MapItem, Report } from '@/types/api.types';
 import type { TestUser } from './test-user';
 
 export const LONGEST_NAME = 'Maximiliana Guadalupe de los Ángeles Wolfeschlegel';
@@ -18,6 +18,13 @@ export function scrollToTop(locator: Locator): Promise<void> {
     element.style.scrollMarginTop = margin;
     element.scrollIntoView({ block: 'start' });
   }, SCROLL_MARGIN);
+}
+
+/** The device state that opens a report or notice at launch, as a tapped notification does. */
+export function createLaunchTap({ kind, id }: MapItem) {
+  return {
+    launchTap: { id: randomUUID(), type: `${kind}_nearby`, subject_type: kind, subject_id: id },
+  };
 }
 
 export function addNote(author: TestUser, report: Report, body: string) {

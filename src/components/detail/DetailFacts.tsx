@@ -25,7 +25,7 @@ export function DetailFacts({ item }: { item: MapItem }) {
       )}
       <Fact icon="time-outline" text={formatAge(item.observed_at, now)} />
       <Fact icon="person-outline" text={name} label={t('authorLabel', { name })} />
-      {item.edited_at !== null && <Fact icon="pencil-outline" text={t('edited')} />}
+      {item.edited_at !== null && <Fact icon="create-outline" text={t('edited')} />}
     </View>
   );
 }

@@ -13,6 +13,8 @@ import { PhotoPager } from './PhotoPager';
 
 /** The photo's share of the window's height. */
 const PHOTO_HEIGHT_RATIO = 0.36;
+/** The bar turns opaque this much earlier, before the page counter slides under its buttons. */
+const PAGE_COUNTER_CLEARANCE = 40;
 
 interface DetailLayoutProps {
   title: string;
@@ -28,11 +30,11 @@ export function DetailLayout({ title, photos, menu, footer, children }: DetailLa
   const insets = useSafeAreaInsets();
   const sheetTop = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
-  const hidingOffset = sheetTop - insets.top - TOP_BAR_HEIGHT;
+  const hidingOffset = sheetTop - insets.top - TOP_BAR_HEIGHT - PAGE_COUNTER_CLEARANCE;
 
   return (
     <View className="flex-1">
-      <DetailTopBar title={title} menu={menu} isOpaque={isPhotoHidden} />
+      <DetailTopBar title={title} menu={menu} isOpaque={isPhotoHidden || !photos} />
       <ScrollScreen
         isFullBleed
         footer={footer}

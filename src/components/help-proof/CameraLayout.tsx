@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayLabel } from '@/components/detail/OverlayLabel';
@@ -12,30 +12,36 @@ import { radii } from '@/theme';
 
 /** Fits the close button above the sheet, which scrolls when it needs more room. */
 const MIN_VIEWFINDER_HEIGHT = 60;
+/** The viewfinder's least share of the window while the user aims, whatever the text size. */
+const MIN_AIMING_HEIGHT_RATIO = 0.5;
 
 interface CameraLayoutProps {
   /** Null shows a placeholder. */
   camera: ReactNode;
+  /** A change scrolls the sheet back to its top. */
+  step: string;
+  isAiming: boolean;
   children: ReactNode;
 }
 
 /** The viewfinder above a sheet that is as tall as its content. */
-export function CameraLayout({ camera, children }: CameraLayoutProps) {
+export function CameraLayout({ camera, step, isAiming, children }: CameraLayoutProps) {
   const { t } = useTranslation(['helpProof', 'common']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const minHeight = isAiming
+    ? height * MIN_AIMING_HEIGHT_RATIO
+    : insets.top + MIN_VIEWFINDER_HEIGHT + radii.sheet;
 
   return (
     <View className="flex-1 bg-black">
       <StatusBar style="light" />
-      <View
-        className="flex-1"
-        style={{ minHeight: insets.top + MIN_VIEWFINDER_HEIGHT + radii.sheet }}
-      >
+      <View className="flex-1" style={{ minHeight }}>
         {camera}
         <View
-          className="flex-row items-center justify-between gap-3 px-4"
+          className="flex-row items-center justify-between gap-2 px-4"
           style={{ paddingTop: insets.top + 8 }}
         >
           <IconButton
@@ -57,7 +63,7 @@ export function CameraLayout({ camera, children }: CameraLayoutProps) {
         style={{ marginTop: -radii.sheet }}
       >
         <SheetHandle />
-        <ScrollView alwaysBounceVertical={false} className="grow-0">
+        <ScrollView key={step} alwaysBounceVertical={false} className="grow-0">
           <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
             {children}
             {isLargeText && (

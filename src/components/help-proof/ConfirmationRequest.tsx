@@ -6,7 +6,7 @@ import type { ButtonProps } from '@/components/ui/Button';
 import type { ClaimMutation } from '@/hooks/help-proof/useHelpClaim';
 import type { HelpClaim } from '@/types/api.types';
 
-interface ConfirmationRequestProps {
+export interface ConfirmationRequestProps {
   ownerName: string;
   storedClaim: HelpClaim | undefined;
   claimMutation: ClaimMutation;

@@ -7,20 +7,19 @@ import { useCaptureBlocker, type CaptureBlocker } from '@/hooks/help-proof/useCa
 import type { ClaimMutation } from '@/hooks/help-proof/useHelpClaim';
 import { useProofCamera } from '@/hooks/help-proof/useProofCamera';
 import type { HelpClaim, ReportCard } from '@/types/api.types';
-import { formatDistance } from '@/utils/format';
-import { isProofVerified, MAX_PROOF_DISTANCE_METERS } from '@/utils/help-proof';
+import { isProofVerified, type HelpProof } from '@/utils/help-proof';
 
+import { BlockerPanel } from './BlockerPanel';
 import { CameraLayout } from './CameraLayout';
 import { CapturePanel } from './CapturePanel';
 import { ConfirmationRequest } from './ConfirmationRequest';
 import { PanelHeading } from './PanelHeading';
 import { ProofChecks } from './ProofChecks';
 
-const REMEDY_BUTTONS = {
-  allow: { labelKey: 'blockers.allow', icon: 'checkmark' },
-  settings: { labelKey: 'common:actions.openSettings', icon: 'settings-outline' },
-  retry: { labelKey: 'common:actions.retry', icon: 'refresh' },
-} as const;
+type ProofStep =
+  | { name: 'capture' | 'checking' | 'sending' | 'skipped' }
+  | { name: 'unsent' | 'failed'; proof: HelpProof }
+  | { name: 'blocked'; blocker: CaptureBlocker };
 
 interface ProofCameraProps {
   report: ReportCard;
@@ -50,79 +49,69 @@ export function ProofCamera({ report, storedClaim, claimMutation }: ProofCameraP
     claimMutation.reset();
   }
 
-  function renderCapturePanel(step: 'capture' | 'checking' | 'sending') {
-    return (
-      <CapturePanel
-        step={step}
-        isCameraReady={cameraState === 'ready'}
-        onTakePhoto={camera.takePhoto}
-        onSkip={() => setIsSkipped(true)}
-      />
-    );
+  function getStep(): ProofStep {
+    if (camera.isChecking) return { name: 'checking' };
+    if (proof && isProofVerified(proof)) {
+      return claimMutation.isError ? { name: 'unsent', proof } : { name: 'sending' };
+    }
+    if (blocker) return { name: 'blocked', blocker };
+    if (proof) return { name: 'failed', proof };
+    return { name: isSkipped ? 'skipped' : 'capture' };
   }
 
-  function renderPanel() {
-    if (camera.isChecking) return renderCapturePanel('checking');
-    if (proof && isProofVerified(proof)) {
-      if (!claimMutation.isError) return renderCapturePanel('sending');
-      return (
+  const step = getStep();
+  const hasCamera = isCameraAllowed && cameraState !== 'failed';
+  return (
+    <CameraLayout
+      camera={hasCamera ? <CameraView {...camera.cameraProps} /> : null}
+      step={step.name}
+      isAiming={step.name === 'capture'}
+    >
+      {(step.name === 'capture' || step.name === 'checking' || step.name === 'sending') && (
+        <CapturePanel
+          step={step.name}
+          isCameraReady={cameraState === 'ready'}
+          onTakePhoto={camera.takePhoto}
+          onSkip={() => setIsSkipped(true)}
+        />
+      )}
+      {step.name === 'unsent' && (
         <>
-          <ProofChecks title={t('unsent.title')} proof={proof} />
+          <ProofChecks title={t('unsent.title')} proof={step.proof} />
           <ErrorBanner error={claimMutation.error} />
           <Button icon="refresh" label={t('common:actions.retry')} onPress={sendVerifiedClaim} />
           <Text variant="caption" tone="muted" className="text-center">
             {t('unsent.hint')}
           </Text>
         </>
-      );
-    }
-    if (blocker) {
-      const { labelKey, icon } = REMEDY_BUTTONS[blocker.remedy];
-      const distance = formatDistance(MAX_PROOF_DISTANCE_METERS);
-      return (
+      )}
+      {step.name === 'blocked' && <BlockerPanel blocker={step.blocker} {...requestProps} />}
+      {step.name === 'failed' && (
         <>
-          <PanelHeading
-            title={t(`blockers.${blocker.reason}.title`)}
-            message={t(`blockers.${blocker.reason}.message`, { distance })}
-          />
-          <ConfirmationRequest
-            {...requestProps}
-            photoAction={{ label: t(labelKey), icon, onPress: blocker.runRemedy }}
-          />
-        </>
-      );
-    }
-    if (proof) {
-      return (
-        <>
-          <ProofChecks title={t('failed.title')} proof={proof} />
+          <ProofChecks title={t('failed.title')} proof={step.proof} />
           <ConfirmationRequest
             {...requestProps}
             photoAction={{ label: t('failed.retake'), icon: 'camera', onPress: returnToCapture }}
           />
         </>
-      );
-    }
-    if (!isSkipped) return renderCapturePanel('capture');
-    return (
-      <>
-        <PanelHeading
-          title={t('skipped.title', { name: ownerName })}
-          message={t('skipped.message')}
-        />
-        <ConfirmationRequest
-          {...requestProps}
-          isRequestPreferred
-          photoAction={{ label: t('skipped.takePhoto'), icon: 'camera', onPress: returnToCapture }}
-        />
-      </>
-    );
-  }
-
-  const hasCamera = isCameraAllowed && cameraState !== 'failed';
-  return (
-    <CameraLayout camera={hasCamera ? <CameraView {...camera.cameraProps} /> : null}>
-      {renderPanel()}
+      )}
+      {step.name === 'skipped' && (
+        <>
+          <PanelHeading
+            title={t('skipped.title', { name: ownerName })}
+            message={t('skipped.message')}
+          />
+          <ConfirmationRequest
+            {...requestProps}
+            isRequestPreferred
+            photoAction={{
+              label: t('skipped.takePhoto'),
+              icon: 'camera',
+              onPress: returnToCapture,
+            }}
+          />
+        </>
+      )}
     </CameraLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FooterButton } from '@/components/detail/FooterButton';
 import { Button, Dialog } from '@/components/ui';
 import { useItemMutation } from '@/hooks/detail/useItemMutation';
 import { requestApi } from '@/services/api';
@@ -25,7 +26,7 @@ export function CloseNoticeButton({ lostPet: { id, name } }: { lostPet: LostPetC
 
   return (
     <>
-      <Button
+      <FooterButton
         icon="checkmark-circle"
         label={t('close.action')}
         isLoading={mutation.isPending}

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
+import { FooterButton } from '@/components/detail/FooterButton';
 import { BottomBar } from '@/components/layout';
-import { Button, ButtonRow } from '@/components/ui';
+import { ButtonRow } from '@/components/ui';
 import { showSnackbar } from '@/stores/overlay.store';
 import type { LostPetCard } from '@/types/api.types';
 import { createMapUrl } from '@/utils/directions';
@@ -40,7 +41,7 @@ export function LostPetActionBar({ lostPet, contactNote, isOwner }: LostPetActio
   return (
     <BottomBar>
       <ButtonRow>
-        <Button
+        <FooterButton
           variant="outline"
           icon="share-outline"
           label={t('common:actions.share')}
@@ -49,7 +50,7 @@ export function LostPetActionBar({ lostPet, contactNote, isOwner }: LostPetActio
         {isOwner ? (
           <CloseNoticeButton lostPet={lostPet} />
         ) : (
-          <Button
+          <FooterButton
             icon="eye"
             label={t('iSawIt')}
             onPress={() => navigation.navigate('NewSighting', { lostPetId: lostPet.id })}

@@ -28,7 +28,8 @@ export function NoteComposer({ reportId }: { reportId: string }) {
           textAlignVertical="center"
           value={text}
           onChangeText={setText}
-          className="max-h-48 min-h-11 min-w-0 flex-1 px-3 py-[11px] font-normal text-body text-foreground"
+          className="max-h-48 min-h-11 min-w-0 flex-1 rounded-[22px] px-3 py-[11px] font-normal text-body"
+          style={{ color: colors.foreground }}
         />
         {isSending ? (
           <View className="h-11 w-11 items-center justify-center">

@@ -43,7 +43,7 @@ export function OwnerActionBar({ report: { id, status } }: { report: ReportCard 
             onPress={() => confirmTransition('withdraw')}
           />
           <Button
-            icon="pencil"
+            icon="create"
             label={t('common:actions.edit')}
             onPress={() => navigation.navigate('EditReport', { reportId: id })}
           />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { FooterButton } from '@/components/detail/FooterButton';
 import { BottomBar } from '@/components/layout';
-import { Button, ButtonRow } from '@/components/ui';
+import { ButtonRow } from '@/components/ui';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import type { ReportCard } from '@/types/api.types';
 
@@ -19,14 +20,14 @@ export function VolunteerActionBar({
   return (
     <BottomBar>
       <ButtonRow>
-        <Button
+        <FooterButton
           variant="outline"
           icon="navigate"
           label={t('common:actions.directions')}
           onPress={() => openDirections(report)}
         />
         {canClaim && (
-          <Button
+          <FooterButton
             icon="checkmark-circle"
             label={t('iHelped')}
             onPress={() => navigation.navigate('HelpProof', { reportId: report.id })}
