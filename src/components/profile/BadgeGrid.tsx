@@ -1,22 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BadgeMedallion } from '@/components/artwork/BadgeMedallion';
 import { Card, Skeleton, SkeletonGroup, Text, TouchableCard } from '@/components/ui';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { BadgeProgress } from '@/types/api.types';
 import { mergeClassNames } from '@/utils/class-names';
 
 import { BadgeDialog } from './BadgeDialog';
 
+/** In points at font scale 1. In a narrower window, a third of the width breaks words. */
+const MIN_WIDTH_FOR_COLUMNS = 300;
+
 export function BadgeGrid({ badges }: { badges: BadgeProgress[] }) {
   const { t } = useTranslation('community');
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const [selectedBadge, setSelectedBadge] = useState<BadgeProgress>();
 
   return (
-    <View className={mergeClassNames('gap-2', !isLargeText && 'flex-row')}>
+    <View className={mergeClassNames('gap-2', hasColumns && 'flex-row')}>
       {badges.map((badge) => {
         const name = t(`badges.${badge.code}.name`);
         const status = badge.earned_at
@@ -27,7 +30,10 @@ export function BadgeGrid({ badges }: { badges: BadgeProgress[] }) {
             key={badge.code}
             label={`${name}, ${status}`}
             onPress={() => setSelectedBadge(badge)}
-            className={mergeClassNames('items-center px-1 py-3', !isLargeText && 'flex-1')}
+            className={mergeClassNames(
+              'items-center px-1 py-3',
+              hasColumns && 'min-w-[28%] shrink grow',
+            )}
           >
             <BadgeMedallion code={badge.code} isEarned={badge.earned_at !== null} />
             <Text variant="label" className="mt-1.5 max-w-full text-center">
