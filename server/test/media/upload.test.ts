@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createPhotoUrl } from '../../src/modules/media/photo-urls.js';
 import { createImage, createJpeg, postPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
@@ -51,6 +51,10 @@ test.each([
     'a truncated JPEG',
     async () => (await createJpeg({ width: 900, height: 900 })).subarray(0, -2000),
   ],
+  [
+    'a truncated JPEG above 1600 px',
+    async () => (await createJpeg({ width: 2000, height: 2000 })).subarray(0, -2000),
+  ],
 ])('returns 415 for %s', async (_name, createContent) => {
   const response = await upload(await createContent());
 
@@ -92,4 +96,20 @@ test('stores nothing for a refused upload', async () => {
   await upload(Buffer.from('not an image'));
 
   expect(await server.listMediaFiles()).toEqual([]);
+});
+
+describe('when the resize process cannot start', () => {
+  beforeEach(() => {
+    vi.stubEnv('NODE_OPTIONS', '--unknown-option');
+    return () => vi.unstubAllEnvs();
+  });
+
+  test.each([
+    [201, 1600],
+    [503, 1601],
+  ])('returns %i for a width of %i px', async (expectedStatus, width) => {
+    const response = await upload(await createJpeg({ width }));
+
+    expect(response.status).toBe(expectedStatus);
+  });
 });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
 import { getMediaFileName, PHOTO_VARIANTS } from './media-files.js';
-import { encodePhoto, type PhotoSource } from './photo-encoder.js';
+import { encodePhoto } from './photo-encoder.js';
 import { isValidPhotoSignature, type SignedPhotoRequest } from './photo-urls.js';
+import type { PhotoSource } from './resize-photo.js';
 
 function rejectStoreFailure(cause: unknown): never {
   throw new ProblemError('service_unavailable', 'the media store is unavailable', { cause });
