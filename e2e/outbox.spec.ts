@@ -56,7 +56,7 @@ test('acceptance check 7: an offline report shows Pending sync and posts once', 
 
   await phone.setDevice({ isOnline: true });
 
-  await expect(page.getByRole('button', { name: /^Health, Thin dog/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Health, Open, Thin dog/ })).toBeVisible();
   await expect(page.getByText('Pending sync', { exact: true })).toBeHidden();
   await expectOneDelivery(phone, reporter, volunteer);
 });

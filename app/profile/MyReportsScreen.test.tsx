@@ -102,7 +102,7 @@ describe('a pending item', () => {
 
     expect(await screen.findByText('Sending photo 2 of 2…')).toBeOnTheScreen();
     secondUpload.release();
-    await screen.findByRole('button', { name: /^Health, Kitten/ });
+    await screen.findByRole('button', { name: /^Health, Open, Kitten/ });
   });
 
   it('moves to the posted list after Send now', async () => {
@@ -111,7 +111,7 @@ describe('a pending item', () => {
 
     await pressButton(/^Send now/);
 
-    expect(await screen.findByRole('button', { name: /^Health, Kitten/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Health, Open, Kitten/ })).toBeOnTheScreen();
     expect(screen.queryByText('Pending sync')).toBeNull();
   });
 

@@ -38,12 +38,14 @@ scene('my reports with an unsent emergency', async ({ api, openPhone, capture })
   const phone = await openPhone(await api.signIn('camila@example.com'));
   const { page } = phone;
   await openMyReports(page);
-  await expect(page.getByRole('button', { name: /Ginger tabby/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Young cat/ })).toBeVisible();
   await getButton(page, t('actions.back')).click();
   await phone.setDevice({ isOnline: false });
   await queueReport(page, { isEmergency: true, photoCount: 2 });
   await openMyReports(page);
   await capture(phone, 'my-reports-offline');
+  await page.getByRole('button', { name: t('outbox:actions.discard') }).scrollIntoViewIfNeeded();
+  await capture(phone, 'my-reports-offline-actions');
 
   await getButton(page, t('actions.back')).click();
   await getButton(page, t('actions.signOut')).click();
