@@ -14,6 +14,9 @@ scene('profile filled', async ({ api, openPhone, capture }) => {
   await openTab(page, 'Profile');
   await capture(phone, 'profile-filled');
 
+  await scrollScreen(page, 700);
+  await capture(phone, 'profile-filled-middle');
+
   await page.getByRole('button', { name: t('community:badges.ten_helps.name') }).click();
   await capture(phone, 'profile-badge');
 
@@ -54,7 +57,10 @@ scene('profile loading, error and offline', async ({ api, openPhone, capture }) 
 scene('edit name', async ({ api, openPhone, capture }) => {
   const phone = await openPhone(await api.signIn('camila@example.com'));
   const { page } = phone;
-  const firstNameField = page.getByRole('textbox', { name: t('auth:fields.firstName') });
+  const firstNameField = page.getByRole('textbox', {
+    name: t('auth:fields.firstName'),
+    exact: true,
+  });
   const saveButton = page.getByRole('button', { name: t('actions.save') });
   await openProfileRow(page, t('community:editName.title'));
   await capture(phone, 'edit-name-filled');

@@ -21,6 +21,8 @@ export const SCENE_TEXT_SCALE = Number(process.env.SCENE_TEXT_SCALE ?? 1);
 const variantFilter = new RegExp(process.env.SCENE_VARIANTS ?? '');
 
 function isPageDrawn(): boolean {
+  // expo-image loads lazily in a browser, so an image far outside the viewport would never complete.
+  for (const image of Array.from(document.images)) image.loading = 'eager';
   return (
     document.fonts.status === 'loaded' &&
     document.querySelector('[data-map-busy]') === null &&
