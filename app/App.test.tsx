@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { clearLocalSession } from '@/services/local-session';
 import { addOutboxItem, getUserOutboxItems } from '@/stores/outbox.store';
+import { requestConfirmation, showActionSheet } from '@/stores/overlay.store';
 import { updatePreferences } from '@/stores/preferences.store';
 import { setSessionUser } from '@/stores/session.store';
 
@@ -76,6 +78,21 @@ it('replaces the tabs with the notice when the account is suspended', async () =
 
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).toBeNull();
+});
+
+it.each([
+  ['confirmation', requestConfirmation],
+  ['action sheet', showActionSheet],
+])('closes an open %s when the session ends', async (_name, openDialog) => {
+  await services.signInAs();
+  await renderApp();
+  await screen.findByRole('tab', { name: 'Map' });
+  act(() => void openDialog({ title: 'Bruno', message: '', confirmLabel: 'Block', actions: [] }));
+  await screen.findByText('Bruno');
+
+  await act(() => clearLocalSession());
+
+  expect(screen.queryByText('Bruno')).toBeNull();
 });
 
 describe('after a screen throws', () => {

@@ -15,7 +15,7 @@ async function signIn(page: Page, { email, password }: { email: string; password
 async function deleteAccount(page: Page) {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await getButton(page, 'Delete my account').click();
-  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
 }
 
 test('a new user signs up, passes onboarding and stays signed in', async ({ openPhone }) => {
@@ -85,7 +85,7 @@ test('changing the password signs out only the other phone', async ({ api, openP
   await getField(phone.page, 'Current password').fill(user.password);
   await getField(phone.page, 'New password').fill('a replacement password');
   await getButton(phone.page, 'Save password').click();
-  await expect(phone.page.getByText('Your password is changed.')).toBeVisible();
+  await expect(phone.page.getByText('Your password was changed.')).toBeVisible();
   await otherPhone.launchApp();
 
   await expect(getButton(otherPhone.page, 'Sign in')).toBeVisible();

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAccountStage } from '@/hooks/useAccountStage';
+import { closeDialogs } from '@/stores/overlay.store';
 import type { RootStackParamList } from '@/types/navigation.types';
 
 import { ForgotPasswordScreen } from '../auth/ForgotPasswordScreen';
@@ -41,6 +43,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
   const stage = useAccountStage();
   const isMotionReduced = useReducedMotion();
+
+  // Dialogs render outside the navigator, so they would outlive the screens of an ended session.
+  useEffect(() => closeDialogs, [stage]);
 
   return (
     <Stack.Navigator

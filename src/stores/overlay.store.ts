@@ -61,6 +61,12 @@ export function hideActionSheet(): void {
   useOverlayStore.setState({ actionSheet: null });
 }
 
+/** Cancels the confirmation and the action sheet. */
+export function closeDialogs(): void {
+  resolveConfirmation(false);
+  hideActionSheet();
+}
+
 /** Shows and announces `message`, replacing the current snackbar. */
 export function showSnackbar(message: string, action?: SnackbarOptions['action']): void {
   useOverlayStore.setState(({ snackbar }) => ({

@@ -41,6 +41,14 @@ describe('formatDistance', () => {
   });
 });
 
+it("reads the device's locales once for several distances", () => {
+  getLocales.mockClear();
+
+  [240, 1240, 19_600].forEach((meters) => formatDistance(meters));
+
+  expect(getLocales).toHaveBeenCalledTimes(1);
+});
+
 describe('formatAge', () => {
   const now = Date.parse('2027-01-10T12:00:00Z');
 
@@ -49,7 +57,8 @@ describe('formatAge', () => {
     [0.9, 'just now'],
     [59, '59 min ago'],
     [60, '1 h ago'],
-    [24 * 60, 'yesterday'],
+    [24 * 60, '1 day ago'],
+    [47 * 60, '1 day ago'],
     [3 * 24 * 60, '3 days ago'],
   ])('formats an age of %d minutes as "%s"', (minutes, expected) => {
     expect(formatAge(now - minutes * 60_000, now)).toBe(expected);

@@ -10,17 +10,15 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** "radio" when one chip of the group is selected, "checkbox" when several can be. */
-  role?: 'radio' | 'checkbox';
   icon?: IconName;
   iconTone?: Tone;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon, iconTone }: ChipProps) {
+export function Chip({ label, isSelected, onPress, icon, iconTone }: ChipProps) {
   return (
     <Touchable
       label={label}
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClassNames(

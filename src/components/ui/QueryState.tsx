@@ -5,13 +5,10 @@ import { SkeletonList } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 
 interface QueryStateProps<Data> {
-  /** A React Query result. Override `data` to show a copy that is stored on the phone. */
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;
   empty?: ReactNode;
-  staleMessage?: string;
-  bannerClassName?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -21,8 +18,6 @@ export function QueryState<Data>({
   skeleton = <SkeletonList />,
   isEmpty,
   empty,
-  staleMessage,
-  bannerClassName,
   children,
 }: QueryStateProps<Data>) {
   const retryQuery = () => void refetch();
@@ -35,12 +30,7 @@ export function QueryState<Data>({
   if (!hasContent) return empty;
   return (
     <>
-      <StaleDataBanner
-        error={error}
-        onRetry={retryQuery}
-        message={staleMessage}
-        className={bannerClassName}
-      />
+      <StaleDataBanner error={error} onRetry={retryQuery} />
       {children(data)}
     </>
   );

@@ -32,7 +32,7 @@ export const en: NotificationTexts = {
     `${actorName} could not confirm that the animal was helped.`,
   ],
   claim_cancelled: () => [
-    'Your request was closed',
+    'Your request was cancelled',
     'The report is no longer open. Thank you for stepping in.',
   ],
   report_reopened: ({ excerpt }) => ['This animal still needs help', excerpt],

@@ -32,7 +32,7 @@ export const es: NotificationTexts = {
     `${actorName} no pudo confirmar que el animal recibió ayuda.`,
   ],
   claim_cancelled: () => [
-    'Tu solicitud se cerró',
+    'Tu solicitud se canceló',
     'El reporte ya no está abierto. Gracias por dar una mano.',
   ],
   report_reopened: ({ excerpt }) => ['Este animal todavía necesita ayuda', excerpt],

@@ -30,7 +30,7 @@ export const tr: NotificationTexts = {
     `${actorName} hayvana yardım edildiğini doğrulayamadı.`,
   ],
   claim_cancelled: () => [
-    'İsteğin kapatıldı',
+    'Talebin iptal edildi',
     'İhbar artık açık değil. İlgilendiğin için teşekkürler.',
   ],
   report_reopened: ({ excerpt }) => ['Bu hayvanın hâlâ yardıma ihtiyacı var', excerpt],
