@@ -1,6 +1,7 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { markNotificationsRead } from '@/services/notification.service';
+import { isDeepEqual } from '@/utils/deep-equal';
 import { logUnexpectedError } from '@/utils/logger';
 import { getNotificationRoute, parseNotificationData } from '@/utils/notification-data';
 
@@ -12,7 +13,10 @@ export function useOpenNotification(): (data: unknown) => void {
       const reference = parseNotificationData(data);
       if (!reference) return;
       const { name, params } = getNotificationRoute(reference);
-      navigation.dispatch(CommonActions.navigate(name, params));
+      const topRoute = navigation.getState()?.routes.at(-1);
+      const isOpen = topRoute?.name === name && isDeepEqual(topRoute.params, params);
+      // `navigate` would replace the params of an open detail screen, and with them its unsent note.
+      if (!isOpen) navigation.dispatch(StackActions.push(name, params));
       markNotificationsRead([reference.id]).catch(logUnexpectedError);
     },
     [navigation],

@@ -11,7 +11,6 @@ export const queryKeys = {
   mapItems: (params: object) => ['map', 'items', params],
   nearbyReports: (params: object) => ['map', 'nearby', params],
   mapNearby: ['map', 'nearby'],
-  reports: ['reports'],
   report: (reportId: string) => ['reports', reportId],
   reportNotes: (reportId: string) => ['reports', reportId, 'notes'],
   lostPets: ['lostPets'],

@@ -7,7 +7,6 @@ export type ErrorCode =
 
 interface ApiErrorOptions {
   status?: number;
-  fieldErrors?: Problem['errors'];
   retryAfterMs?: number | null;
   cause?: unknown;
 }
@@ -16,7 +15,6 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   /** Null when no response arrived. */
   readonly status: number | null;
-  readonly fieldErrors: Record<string, string[]>;
   readonly retryAfterMs: number | null;
 
   constructor(code: ErrorCode, message: string, options: ApiErrorOptions = {}) {
@@ -24,7 +22,6 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.code = code;
     this.status = options.status ?? null;
-    this.fieldErrors = options.fieldErrors ?? {};
     this.retryAfterMs = options.retryAfterMs ?? null;
   }
 }
@@ -50,7 +47,6 @@ export function createResponseError(
   const code = problem?.code ?? inferErrorCode(status);
   return new ApiError(code, problem?.detail ?? `HTTP ${status}`, {
     status,
-    fieldErrors: problem?.errors,
     retryAfterMs: parseRetryAfter(retryAfterHeader),
   });
 }
