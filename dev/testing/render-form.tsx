@@ -1,3 +1,4 @@
+import { afterEach, jest } from '@jest/globals';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -60,7 +61,7 @@ export async function startFormTest(deviceState: FakeAdapterOptions = {}) {
     await startServices(adapters);
   }
 
-  const getRouteNames = () => navigation.getRootState().routes.map((route) => route.name);
+  const getRouteNames = () => navigation.getRootState()?.routes.map((route) => route.name);
   return {
     api,
     adapters,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { NEED_ICONS } from '@/components/cards';
 import { FieldError, Icon, IconCircle, Text, Touchable } from '@/components/ui';
@@ -9,6 +9,9 @@ import { useTheme } from '@/theme';
 import type { Need } from '@/types/api.types';
 import { mergeClassNames } from '@/utils/class-names';
 import { playHaptic } from '@/utils/feedback';
+
+/** Below this width at text scale 1, a third of the row is too narrow for the longest label. */
+const MIN_EQUAL_TILES_WIDTH = 375;
 
 interface NeedPickerProps {
   value: Need | undefined;
@@ -20,6 +23,8 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
   const { t } = useTranslation(['compose', 'common']);
   const { colors, tones } = useTheme();
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidthClassName = width / fontScale < MIN_EQUAL_TILES_WIDTH ? 'grow' : 'flex-1';
 
   function selectNeed(need: Need): void {
     playHaptic('selection');
@@ -31,7 +36,7 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
       <View
         role="radiogroup"
         aria-label={t('report.need')}
-        className={mergeClassNames('gap-2.5', !isLargeText && 'flex-row')}
+        className={mergeClassNames('gap-2.5', !isLargeText && 'flex-row flex-wrap')}
       >
         {NEED_TYPES.map((need) => {
           const isSelected = need === value;
@@ -44,7 +49,8 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
               onPress={() => selectNeed(need)}
               className={mergeClassNames(
                 'items-center gap-2 rounded-card border-2',
-                isLargeText ? 'flex-row p-3' : 'flex-1 px-1 py-3',
+                isLargeText ? 'flex-row p-3' : 'min-w-[72px] px-0.5 py-3',
+                !isLargeText && tileWidthClassName,
               )}
               style={{
                 borderColor: isSelected ? tones[need].text : colors.border,

@@ -33,12 +33,13 @@ export function ReportFields({ control }: { control: Control<ReportValues> }) {
       <SwitchRow
         title={t('common:emergency')}
         subtitle={t('report.emergencyHint')}
-        leading={!isLargeText && <IconCircle icon="alert-circle" tone="emergency" />}
+        leading={<IconCircle icon="alert-circle" tone="emergency" />}
         switchTone="emergency"
         value={emergency.value}
         onValueChange={emergency.onChange}
         className={mergeClassNames(
           'rounded-card border-2 py-3',
+          isLargeText && 'gap-1 px-1.5',
           emergency.value ? 'border-emergency bg-emergency-soft/50' : 'border-border bg-card',
         )}
       />

@@ -98,7 +98,8 @@ export function SubmissionResult({ submission }: { submission: Submission }) {
         </BottomBar>
       }
     >
-      <View className="items-center gap-1.5">
+      {/* Focusable, so that a hardware keyboard can scroll a result that has no control. */}
+      <View tabIndex={0} className="items-center gap-1.5">
         <View className="mb-2 rounded-full p-4" style={{ backgroundColor: soft }}>
           <IconCircle isSolid icon={icon} tone={tone} size={isEmergency ? 56 : 96} />
         </View>
