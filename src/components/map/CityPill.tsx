@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconCircle, Text, Touchable } from '@/components/ui';
 import type { StreamState } from '@/hooks/useEventStream';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { shadows } from '@/theme';
 import { mergeClassNames } from '@/utils/class-names';
@@ -24,32 +25,34 @@ export function CityPill({ cityName, streamState }: CityPillProps) {
   const { t } = useTranslation(['map', 'common']);
   const navigation = useNavigation();
   const status = useIsOnline() ? streamState : 'offline';
+  const isLargeText = useIsLargeText();
   const title = cityName ?? t('common:appName');
 
   return (
     <Touchable
       label={[title, status && t(`status.${status}`), t('changeCity')].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CityPicker')}
-      className="min-h-11 flex-1 flex-row items-center gap-2.5 rounded-[24px] border border-border bg-card py-1 pl-2 pr-3.5"
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded-[24px] border border-border bg-card px-3.5 py-1"
       style={{ boxShadow: shadows.floating }}
     >
-      <IconCircle isSolid icon="paw" size={28} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="strong">{title}</Text>
-        {status && (
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <View
-              className={mergeClassNames(
-                'h-2 w-2 rounded-full',
-                STATUS_STYLES[status].dotClassName,
-              )}
-            />
-            <Text variant="tag" tone={STATUS_STYLES[status].tone}>
-              {t(`status.${status}`)}
-            </Text>
+      <View className="max-w-full flex-row items-center gap-2.5">
+        {!isLargeText && (
+          <View className="-ml-1.5">
+            <IconCircle isSolid icon="paw" size={28} />
           </View>
         )}
+        <Text variant="strong">{title}</Text>
       </View>
+      {status && (
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <View
+            className={mergeClassNames('h-2 w-2 rounded-full', STATUS_STYLES[status].dotClassName)}
+          />
+          <Text variant="tag" tone={STATUS_STYLES[status].tone}>
+            {t(`status.${status}`)}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { NEED_ICONS } from '@/components/cards';
 import { Chip } from '@/components/ui';
 import { NEED_TYPES } from '@/stores/stored.schemas';
@@ -18,25 +18,23 @@ export function FilterChips({ filter, onFilterChange }: FilterChipsProps) {
   });
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
-      <View role="radiogroup" aria-label={t('filter.label')} className="flex-row gap-2 px-4 py-2">
-        <Chip label={t('filter.all')} {...getSelectionProps('all')} />
-        {NEED_TYPES.map((need) => (
-          <Chip
-            key={need}
-            label={t(`common:need.${need}`)}
-            icon={NEED_ICONS[need]}
-            iconTone={need}
-            {...getSelectionProps(need)}
-          />
-        ))}
+    <View role="radiogroup" aria-label={t('filter.label')} className="flex-row gap-2">
+      <Chip label={t('filter.all')} {...getSelectionProps('all')} />
+      {NEED_TYPES.map((need) => (
         <Chip
-          label={t('filter.lostPets')}
-          icon="paw"
-          iconTone="lost_pet"
-          {...getSelectionProps('lost_pet')}
+          key={need}
+          label={t(`common:need.${need}`)}
+          icon={NEED_ICONS[need]}
+          iconTone={need}
+          {...getSelectionProps(need)}
         />
-      </View>
-    </ScrollView>
+      ))}
+      <Chip
+        label={t('filter.lostPets')}
+        icon="paw"
+        iconTone="lost_pet"
+        {...getSelectionProps('lost_pet')}
+      />
+    </View>
   );
 }

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ErrorState, Skeleton, SkeletonList } from '@/components/ui';
 import type { MapItemsState } from '@/hooks/map/useMapItems';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { refetchMap } from '@/services/map.service';
 import { usePreferences } from '@/stores/preferences.store';
 import type { MapFilter } from '@/types/map.types';
 import { formatDistance } from '@/utils/format';
 import { formatTotalsTitle } from '@/utils/map-labels';
-
-/** The bottom padding clears the tab bar's raised button. */
-const MESSAGE_CLASS_NAME = 'px-9 pb-8 pt-1';
 
 function MapListSkeleton() {
   return (
@@ -35,6 +33,8 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
   const navigation = useNavigation();
   const { isGranted } = useLocationPermission();
   const { alertsOn, alertRadiusMeters } = usePreferences();
+  // The bottom padding clears the tab bar's raised button.
+  const messageClassName = useIsLargeText() ? 'pb-8 pt-1' : 'px-9 pb-8 pt-1';
 
   if (!hasArea) {
     const reason = isGranted ? 'locating' : 'noLocation';
@@ -44,7 +44,7 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
         action={{ label: t('chooseCity'), onPress: () => navigation.navigate('CityPicker') }}
-        className={MESSAGE_CLASS_NAME}
+        className={messageClassName}
       />
     );
   }
@@ -54,7 +54,7 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
         error={list.error}
         onRetry={refetchMap}
         isRetrying={list.isFetching}
-        className={MESSAGE_CLASS_NAME}
+        className={messageClassName}
       />
     );
   }
@@ -67,7 +67,7 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
     <EmptyState
       title={formatTotalsTitle(list.totals, filter)}
       message={filter === 'all' ? unfilteredMessage : t('empty.filtered')}
-      className={MESSAGE_CLASS_NAME}
+      className={messageClassName}
     />
   );
 }

@@ -3,8 +3,10 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, type ComponentProps } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ComponentProps } from 'react';
 import { BackHandler, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { SheetHandle } from '@/components/ui';
 import { shadows } from '@/theme';
 import { MapItemList } from './MapItemList';
@@ -34,9 +36,20 @@ export function MapSheet(props: MapSheetProps) {
     [collapsedHeight, expandedHeight],
   );
 
+  // The sheet drops a command that precedes its first layout, which ends at an index of 0.
+  const animatedIndex = useSharedValue(-1);
+  const [hasLayout, setHasLayout] = useState(false);
+  useAnimatedReaction(
+    () => animatedIndex.get() >= 0,
+    (isOnScreen, wasOnScreen) => {
+      if (isOnScreen && !wasOnScreen) scheduleOnRN(setHasLayout, true);
+    },
+  );
+
   const sheetRef = useRef<BottomSheet>(null);
-  // The sheet drops a command that precedes its layout, so each new layout repeats it.
-  useEffect(() => sheetRef.current?.snapToIndex(isExpanded ? 1 : 0), [isExpanded, snapPoints]);
+  useEffect(() => {
+    if (hasLayout) sheetRef.current?.snapToIndex(isExpanded ? 1 : 0);
+  }, [hasLayout, isExpanded]);
 
   useFocusEffect(
     useCallback(() => {
@@ -52,6 +65,7 @@ export function MapSheet(props: MapSheetProps) {
   return (
     <BottomSheet
       ref={sheetRef}
+      animatedIndex={animatedIndex}
       snapPoints={snapPoints}
       onChange={(index) => onExpandedChange(index === 1)}
       enableDynamicSizing={false}

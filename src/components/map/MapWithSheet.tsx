@@ -35,8 +35,7 @@ export function MapWithSheet() {
   const [spotBounds, setSpotBounds] = useState<BoundingBox | null>(null);
   const tab = useMapTab(spotBounds);
   const { list, markers, filter, viewport } = tab;
-  const hasCards = list.items.length > 0;
-  const layout = useMapLayout(hasCards);
+  const layout = useMapLayout(list.items.length > 0);
 
   const changeExpansion = useCallback((shouldExpand: boolean) => {
     setIsExpanded(shouldExpand);
@@ -101,7 +100,7 @@ export function MapWithSheet() {
             list={list}
             filter={filter}
             isSpot={spotBounds !== null}
-            action={(hasCards || isExpanded) && sheetToggle}
+            action={(layout.isExpandable || isExpanded) && sheetToggle}
           />
         }
         ListEmptyComponent={

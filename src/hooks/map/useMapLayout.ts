@@ -35,9 +35,10 @@ export function useMapLayout(hasCards: boolean) {
   const heightUnderHeader = screenHeight - headerHeight;
   const expandedHeight =
     heightUnderHeader >= MIN_EXPANDED_HEIGHT ? heightUnderHeader : screenHeight - insets.top;
-  const messageHeight = Math.min(
-    placeholderHeight + HANDLE_HEIGHT,
-    heightUnderHeader - MIN_MAP_HEIGHT,
+  const messageHeight = hasCards ? 0 : placeholderHeight + HANDLE_HEIGHT;
+  const collapsedHeight = Math.max(
+    listHeight,
+    Math.min(messageHeight, heightUnderHeader - MIN_MAP_HEIGHT),
   );
 
   // The padding ignores the sheet's content: a change of padding changes the viewport, and with it
@@ -54,7 +55,9 @@ export function useMapLayout(hasCards: boolean) {
 
   return {
     mapPadding,
-    collapsedHeight: hasCards ? listHeight : Math.max(listHeight, messageHeight),
+    collapsedHeight,
+    /** True when expanding the sheet shows more of its content. */
+    isExpandable: hasCards || messageHeight > collapsedHeight,
     expandedHeight,
     onScreenLayout,
     onHeaderLayout,

@@ -11,10 +11,10 @@ import { useRevealNearbyItems } from './useRevealNearbyItems';
 /** The state that the Map tab has with and without a map. */
 export function useMapTab(spotBounds: BoundingBox | null) {
   const [filter, setFilter] = useState<MapFilter>('all');
-  const { viewport, hasTarget, homeCenter, ...camera } = useMapViewport();
+  const { viewport, hasTarget, unpannedCenter, ...camera } = useMapViewport();
   const { markers, list, streamState } = useLiveMap(viewport, filter, spotBounds);
   const canReveal = useIsFocused() && filter === 'all' && spotBounds === null;
-  useRevealNearbyItems(canReveal ? homeCenter : null, viewport, camera.moveCamera);
+  useRevealNearbyItems(canReveal ? unpannedCenter : null, viewport, camera.moveCamera);
   const cityName = useNearestCityName(viewport);
   const isOnline = useIsOnline();
   const hasArea = hasTarget || viewport !== null;

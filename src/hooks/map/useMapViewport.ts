@@ -13,7 +13,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 2 };
 const MIN_FIRST_VIEWPORT_ZOOM = 5;
 
 /** Within this distance of its target, the camera counts as not moved by the user. */
-const HOME_RADIUS_METERS = 100;
+const TARGET_TOLERANCE_METERS = 100;
 
 /**
  * The area that the Map tab shows, or null while it is unknown. The camera goes to the user's
@@ -59,14 +59,16 @@ export function useMapViewport() {
     return { center, zoom: CITY_ZOOM, bounds: createBoundingBox(center, NEARBY_RADIUS_METERS) };
   }, [target]);
 
-  const isAtHome =
+  const isCenteredOnTarget =
     mapViewport &&
     target &&
-    calculateDistanceMeters(mapViewport.center, target) <= HOME_RADIUS_METERS;
+    calculateDistanceMeters(mapViewport.center, target) <= TARGET_TOLERANCE_METERS;
 
   return {
     /** The map's centre, unless the user has panned away from their position or city. */
-    homeCenter: isAtHome ? roundCoordinate(mapViewport.center, ORIGIN_STEP_DEGREES) : null,
+    unpannedCenter: isCenteredOnTarget
+      ? roundCoordinate(mapViewport.center, ORIGIN_STEP_DEGREES)
+      : null,
     viewport: isAvailable ? mapViewport : listViewport,
     hasTarget: target !== null,
     mapProps: { ref: mapRef, initialCamera, onViewportChange: handleViewportChange },
