@@ -7,10 +7,16 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { ListRow } from './ListRow';
 
+/**
+ * iOS refuses to present a dialog or picker while a modal is being dismissed, and an unmounted
+ * `Modal` emits no `onDismiss`. A single frame is too short, since the main thread can apply the
+ * dismissal and the presentation together.
+ */
+const MODAL_DISMISSAL_MS = 100;
+
 function runAction(action: SheetAction): void {
   hideActionSheet();
-  // iOS cannot present a dialog, picker or share sheet until this modal has unmounted.
-  requestAnimationFrame(() => action.onPress());
+  setTimeout(() => action.onPress(), MODAL_DISMISSAL_MS);
 }
 
 /** Renders the sheet that `showActionSheet` opens. */

@@ -36,6 +36,8 @@ export function Dialog({ title, message, icon, tone, position, onDismiss, childr
       onRequestClose={onDismiss}
     >
       <View
+        // React Native would flatten this layout-only view, and drop the escape handler with it.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         className={mergeClassNames('flex-1', isSheet ? 'justify-end' : 'justify-center px-4')}
         style={{ paddingTop: insets.top + 16, paddingBottom: isSheet ? 0 : insets.bottom + 16 }}
@@ -54,7 +56,11 @@ export function Dialog({ title, message, icon, tone, position, onDismiss, childr
           style={{ paddingBottom: isSheet ? insets.bottom : 0 }}
         >
           {isSheet && <SheetHandle />}
-          <ScrollView alwaysBounceVertical={false} className="grow-0">
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+          >
             <View className={mergeClassNames('gap-2', isSheet ? 'px-4 pb-3 pt-1' : 'p-5')}>
               {icon && <IconCircle icon={icon} tone={tone} size={52} />}
               <Text role="heading" variant="heading">

@@ -52,6 +52,18 @@ describe('requestConfirmation', () => {
     expect(await result).toBe(false);
   });
 
+  it("resolves false on VoiceOver's escape gesture", async () => {
+    const result = openConfirmation();
+
+    // A phone delivers the gesture only to a view that is not flattened.
+    const nativeView = screen
+      .UNSAFE_getByType(Modal)
+      .find(({ props }) => props.collapsable === false);
+    fireEvent(nativeView, 'accessibilityEscape');
+
+    expect(await result).toBe(false);
+  });
+
   it('resolves false when a newer request replaces it', async () => {
     const result = openConfirmation();
 
@@ -68,7 +80,7 @@ it('runs a sheet action after the sheet has closed', () => {
   );
 
   pressButton('Share');
-  act(() => jest.advanceTimersToNextTimer());
+  act(() => jest.advanceTimersByTime(1000));
 
   expect(onPress).toHaveReturnedWith(null);
 });
