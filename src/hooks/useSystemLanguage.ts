@@ -5,8 +5,9 @@ import { i18n, selectLanguage } from '@/locales/i18n';
 
 /** Follows the system language, which Android can change without restarting the app. */
 export function useSystemLanguage(): void {
-  const language = selectLanguage(useLocales());
+  const locales = useLocales();
+  // Also runs when only the region changes: `languageChanged` resets the caches in format.ts.
   useEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
+    void i18n.changeLanguage(selectLanguage(locales));
+  }, [locales]);
 }

@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 
 import { i18n } from '@/locales/i18n';
 
@@ -9,14 +9,32 @@ const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 const MINUTES_PER_DAY = 24 * 60;
 
+// `getLocales` and `Intl.NumberFormat` create native formatters on a phone, and the map formats a
+// distance for each of its pins, so both are cached.
+let cachedLocales: [Locale, ...Locale[]] | undefined;
+const numberFormatsByDigitCount = new Map<number, Intl.NumberFormat>();
+
+i18n.on('languageChanged', () => {
+  cachedLocales = undefined;
+  numberFormatsByDigitCount.clear();
+});
+
+function getDeviceLocales() {
+  return (cachedLocales ??= getLocales());
+}
+
 /** Returns the device's regional variant of the app's language, so that a sentence never mixes two. */
 function getLanguageTag(): string {
-  const locale = getLocales().find(({ languageCode }) => languageCode === i18n.language);
+  const locale = getDeviceLocales().find(({ languageCode }) => languageCode === i18n.language);
   return locale?.languageTag ?? i18n.language;
 }
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return new Intl.NumberFormat(getLanguageTag(), { maximumFractionDigits }).format(value);
+  const numberFormat =
+    numberFormatsByDigitCount.get(maximumFractionDigits) ??
+    new Intl.NumberFormat(getLanguageTag(), { maximumFractionDigits });
+  numberFormatsByDigitCount.set(maximumFractionDigits, numberFormat);
+  return numberFormat.format(value);
 }
 
 function roundShortDistance(value: number): number {
@@ -25,7 +43,7 @@ function roundShortDistance(value: number): number {
 
 /** Formats as "240 m" and "1.2 km", or as "790 ft" and "0.7 mi" where road distances are imperial. */
 export function formatDistance(meters: number): string {
-  const { measurementSystem } = getLocales()[0];
+  const { measurementSystem } = getDeviceLocales()[0];
   const isImperial = measurementSystem === 'us' || measurementSystem === 'uk';
   const shortValue = roundShortDistance(isImperial ? meters / METERS_PER_FOOT : meters);
   if (shortValue < 1000) {
