@@ -49,9 +49,9 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
-    // Playwright fixtures call a function named `use`, which is not React's.
+    // Playwright fixtures call a `use` that is not React's, and require `{}` for no dependencies.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {
     files: PRODUCTION_FILES,

@@ -1,6 +1,7 @@
 const { execFileSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
+const { describe, expect, it } = require('@jest/globals');
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 const PURPOSE_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];

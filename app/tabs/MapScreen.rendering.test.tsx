@@ -18,7 +18,7 @@ const mockRenderedRowIds = new Set();
 const renderedMarkerIds = new Set();
 
 jest.mock('@/components/cards/ReportCard', () => {
-  const { Profiler: RowProfiler } = require('react');
+  const { Profiler: RowProfiler } = jest.requireActual('react');
   const { ReportCard } = jest.requireActual('@/components/cards/ReportCard');
   return {
     ReportCard: (props) => (

@@ -16,7 +16,6 @@ export interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { apiProcess: ApiProcess }>({
   apiProcess: [
-    // Playwright requires the destructuring pattern, even when it is empty.
     async ({}, use) => {
       const apiProcess = await startApiProcess();
       await use(apiProcess);

@@ -1,7 +1,7 @@
 import type { ChangeEvent } from 'react';
 import { useStore } from 'zustand';
 import type { PermissionStatus } from '@/adapters';
-import { offsetCoordinate } from '@/utils/geo';
+import { offsetCoordinate, roundCoordinate } from '@/utils/geo';
 import { DEMO_POSITION, type FakeDevice } from '../../fakes/fake-device';
 import { SAMPLE_PHOTO_LABELS, type SamplePhotoName } from '../../fakes/sample-photos';
 
@@ -59,7 +59,12 @@ export function DeviceInputs({ device }: { device: FakeDevice }) {
       <h2>Position</h2>
       <div>
         {Object.entries(POSITIONS).map(([name, position]) => (
-          <button key={name} onClick={() => device.setState({ position })}>
+          <button
+            key={name}
+            onClick={() =>
+              device.setState({ position: position && roundCoordinate(position, 0.00001) })
+            }
+          >
             {name}
           </button>
         ))}

@@ -6,8 +6,8 @@ import { camera } from './camera';
 const mockTakePicture = jest.fn();
 
 jest.mock('expo-camera', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   return {
     Camera: { requestCameraPermissionsAsync: jest.fn() },
     CameraView({ ref, ...props }) {

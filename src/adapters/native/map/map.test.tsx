@@ -15,8 +15,8 @@ const mockHandle = {
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function NativeView({ ref, ...props }) {
     useImperativeHandle(ref, () => mockHandle);
     return <View {...props} />;
