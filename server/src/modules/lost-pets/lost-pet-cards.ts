@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { paginateByTime } from '../../db/pagination.js';
-import type { Photo } from '../media/media.schemas.js';
-import { listPhotos, listPhotosByParent } from '../media/photos.service.js';
+import { createPhotoResponse } from '../media/photo-urls.js';
+import { selectPhotos } from '../media/photos.service.js';
 import { isLostPetReadable, isSightingReadable } from '../visibility/visibility.js';
 import type { LostPet, LostPetCard } from './lost-pets.schemas.js';
 
@@ -15,13 +15,17 @@ function selectReadableLostPets(database: Database, viewerId: string) {
     .selectFrom('lost_pets')
     .innerJoin('users', 'users.id', 'lost_pets.owner_id')
     .selectAll('lost_pets')
-    .select(['first_name', sightingCount.as('sighting_count')])
+    .select([
+      'first_name',
+      sightingCount.as('sighting_count'),
+      selectPhotos('lost_pet').as('photos'),
+    ])
     .where(isLostPetReadable(viewerId));
 }
 
 type LostPetRow = Awaited<ReturnType<ReturnType<typeof selectReadableLostPets>['execute']>>[number];
 
-function createLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
+function createLostPetCard(context: AppContext, row: LostPetRow): LostPetCard {
   return {
     kind: 'lost_pet',
     id: row.id,
@@ -33,18 +37,12 @@ function createLostPetCard(row: LostPetRow, photos: Photo[]): LostPetCard {
     lng: row.lng,
     status: row.status,
     was_found: row.was_found,
-    photos,
+    photos: row.photos.map((photo) => createPhotoResponse(context, photo)),
     sighting_count: row.sighting_count,
     observed_at: row.observed_at.toISOString(),
     created_at: row.created_at.toISOString(),
     edited_at: row.edited_at?.toISOString() ?? null,
   };
-}
-
-async function createLostPetCards(context: AppContext, rows: LostPetRow[]): Promise<LostPetCard[]> {
-  const ids = rows.map((row) => row.id);
-  const photosById = await listPhotosByParent(context, 'lost_pet', ids);
-  return rows.map((row) => createLostPetCard(row, photosById.get(row.id) ?? []));
 }
 
 /** The cards of those `ids` that `viewerId` may read, in any order. */
@@ -57,7 +55,7 @@ export async function listLostPetCards(
   const rows = await selectReadableLostPets(context.database, viewerId)
     .where('lost_pets.id', '=', sql<string>`ANY(${ids})`)
     .execute();
-  return createLostPetCards(context, rows);
+  return rows.map((row) => createLostPetCard(context, row));
 }
 
 export async function listOwnLostPetCards(
@@ -69,7 +67,7 @@ export async function listOwnLostPetCards(
     selectReadableLostPets(context.database, ownerId).where('owner_id', '=', ownerId),
     { cursor, timeColumn: 'lost_pets.created_at', idColumn: 'lost_pets.id' },
   );
-  return { items: await createLostPetCards(context, rows), next_cursor };
+  return { items: rows.map((row) => createLostPetCard(context, row)), next_cursor };
 }
 
 export async function findLostPet(
@@ -81,6 +79,5 @@ export async function findLostPet(
     .where('lost_pets.id', '=', lostPetId)
     .executeTakeFirst();
   if (!row) return undefined;
-  const photos = await listPhotos(context, 'lost_pet', lostPetId);
-  return { ...createLostPetCard(row, photos), contact_note: row.contact_note };
+  return { ...createLostPetCard(context, row), contact_note: row.contact_note };
 }

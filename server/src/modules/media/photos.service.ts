@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
-import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
-import type { Photo } from './media.schemas.js';
-import { createPhotoResponse } from './photo-urls.js';
 
 export type PhotoParentType = 'report' | 'lost_pet' | 'sighting';
 
@@ -51,33 +48,10 @@ export async function replacePhotos(transaction: Database, photos: ParentPhotos)
   await transaction.deleteFrom('photos').where('storage_key', 'in', removedKeys).execute();
 }
 
-/** Ordered photos of several parents, in one query. A parent without photos has no entry. */
-export async function listPhotosByParent(
-  context: AppContext,
-  parentType: PhotoParentType,
-  parentIds: readonly string[],
-): Promise<Map<string, Photo[]>> {
-  const photosByParentId = new Map<string, Photo[]>();
-  if (parentIds.length === 0) return photosByParentId;
-  const parentColumn = `${parentType}_id` as const;
-  const rows = await context.database
-    .selectFrom('photos')
-    .select((eb) => ['id', 'storage_key', eb.ref(parentColumn).$notNull().as('parent_id')])
-    .where(parentColumn, '=', sql<string>`ANY(${parentIds})`)
-    .orderBy('position')
-    .execute();
-  for (const row of rows) {
-    const earlierPhotos = photosByParentId.get(row.parent_id) ?? [];
-    photosByParentId.set(row.parent_id, [...earlierPhotos, createPhotoResponse(context, row)]);
-  }
-  return photosByParentId;
-}
-
-export async function listPhotos(
-  context: AppContext,
-  parentType: PhotoParentType,
-  parentId: string,
-): Promise<Photo[]> {
-  const photosByParentId = await listPhotosByParent(context, parentType, [parentId]);
-  return photosByParentId.get(parentId) ?? [];
+/** A subquery for the ordered photos of the enclosing query's report, notice or sighting. */
+export function selectPhotos(parentType: PhotoParentType) {
+  return sql<{ id: string; storage_key: string }[]>`(
+    SELECT coalesce(
+      json_agg(json_build_object('id', id, 'storage_key', storage_key) ORDER BY position), '[]')
+    FROM photos WHERE ${sql.ref(`${parentType}_id`)} = ${sql.ref(`${parentType}s.id`)})`;
 }

@@ -3,6 +3,7 @@ import { addMilliseconds } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { PublicUser } from '../../http/common.schemas.js';
 import { createPhotoResponse } from '../media/photo-urls.js';
+import { selectPhotos } from '../media/photos.service.js';
 import {
   deriveReportStatus,
   HELPED_WINDOW_MS,
@@ -28,9 +29,7 @@ export function selectReportCards({ database, clock }: AppContext, viewerId: str
     .select([
       deriveReportStatus(now).as('status'),
       selectPublicUser('reports.owner_id').as('owner'),
-      sql<{ id: string; storage_key: string }[] | null>`(
-        SELECT json_agg(json_build_object('id', id, 'storage_key', storage_key) ORDER BY position)
-        FROM photos WHERE report_id = reports.id)`.as('photos'),
+      selectPhotos('report').as('photos'),
       sql<number>`(
         SELECT count(*)::integer FROM notes
         WHERE report_id = reports.id AND ${isNoteReadable(viewerId)})`.as('note_count'),
@@ -60,7 +59,7 @@ export function createReportCard(context: AppContext, row: ReportCardRow): Repor
     lat: row.lat,
     lng: row.lng,
     status: row.status,
-    photos: (row.photos ?? []).map((photo) => createPhotoResponse(context, photo)),
+    photos: row.photos.map((photo) => createPhotoResponse(context, photo)),
     note_count: row.note_count,
     responders: row.status === 'open' ? (row.responders ?? []) : [],
     helper: row.helper,

@@ -1,7 +1,8 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { paginateByTime } from '../../db/pagination.js';
-import { listPhotosByParent } from '../media/photos.service.js';
+import { createPhotoResponse } from '../media/photo-urls.js';
+import { selectPhotos } from '../media/photos.service.js';
 import { isSightingReadable } from '../visibility/visibility.js';
 import type { Sighting } from './sightings.schemas.js';
 
@@ -11,37 +12,33 @@ function selectReadableSightings(database: Database, viewerId: string) {
     .innerJoin('lost_pets', 'lost_pets.id', 'sightings.lost_pet_id')
     .innerJoin('users', 'users.id', 'sightings.reporter_id')
     .selectAll('sightings')
-    .select('first_name')
+    .select(['first_name', selectPhotos('sighting').as('photos')])
     .where(isSightingReadable(viewerId));
 }
 
-type SightingRows = Awaited<ReturnType<ReturnType<typeof selectReadableSightings>['execute']>>;
+type SightingRow = Awaited<
+  ReturnType<ReturnType<typeof selectReadableSightings>['execute']>
+>[number];
 
-async function createSightingResponses(
-  context: AppContext,
-  rows: SightingRows,
-): Promise<Sighting[]> {
-  const ids = rows.map((row) => row.id);
-  const photosById = await listPhotosByParent(context, 'sighting', ids);
-  return rows.map((row) => ({
+function createSightingResponse(context: AppContext, row: SightingRow): Sighting {
+  return {
     id: row.id,
     lost_pet_id: row.lost_pet_id,
     reporter: { id: row.reporter_id, first_name: row.first_name },
     lat: row.lat,
     lng: row.lng,
     note: row.note,
-    photos: photosById.get(row.id) ?? [],
+    photos: row.photos.map((photo) => createPhotoResponse(context, photo)),
     observed_at: row.observed_at.toISOString(),
     created_at: row.created_at.toISOString(),
-  }));
+  };
 }
 
 export async function findSighting(context: AppContext, sightingId: string, viewerId: string) {
-  const rows = await selectReadableSightings(context.database, viewerId)
+  const row = await selectReadableSightings(context.database, viewerId)
     .where('sightings.id', '=', sightingId)
-    .execute();
-  const [sighting] = await createSightingResponses(context, rows);
-  return sighting;
+    .executeTakeFirst();
+  return row && createSightingResponse(context, row);
 }
 
 export async function listSightingPage(
@@ -54,7 +51,7 @@ export async function listSightingPage(
     selectReadableSightings(context.database, viewerId).where('lost_pet_id', '=', lostPetId),
     { cursor, timeColumn: 'sightings.observed_at', idColumn: 'sightings.id' },
   );
-  return { items: await createSightingResponses(context, rows), next_cursor };
+  return { items: rows.map((row) => createSightingResponse(context, row)), next_cursor };
 }
 
 export async function listSightingReporterIds(database: Database, lostPetId: string) {
