@@ -1,10 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/services/query-client';
+import { queryKeys } from '@/services/query-keys';
 import { getDraft } from '@/stores/draft.store';
 import { offsetCoordinate } from '@/utils/geo';
 import { createReport } from '../../dev/fake-api';
 import { DEMO_POSITION } from '../../dev/fakes/fake-device';
 import {
   DESCRIPTION,
+  enterText,
   pressControl,
   reachLocationStep,
   startFormTest,
@@ -92,4 +95,36 @@ it('warns that a note does not raise an emergency', async () => {
   await pressControl(/Open at 99 m/);
 
   expect(await screen.findByText(/not marked as an emergency/)).toBeOnTheScreen();
+});
+
+it('asks before dropping an edited note', async () => {
+  await openLocationStep();
+  await pressControl(/Open at 99 m/);
+  await enterText('Your note', 'It moved under the van');
+
+  await pressControl('Back to my report');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('leaves without asking after an edited note is added', async () => {
+  const { getRouteNames } = await openLocationStep();
+  await pressControl(/Open at 99 m/);
+  await enterText('Your note', 'It moved under the van');
+
+  // Unlike `pressControl`, this renders the submitting state before the response arrives.
+  fireEvent.press(screen.getByRole('button', { name: 'Add as a note' }));
+
+  await waitFor(() => expect(getRouteNames()).toEqual(['Tabs', 'ReportDetail']));
+});
+
+it('invalidates the leaderboard, since a note earns a point', async () => {
+  await openLocationStep();
+  const queryKey = queryKeys.leaderboard('month');
+  queryClient.setQueryData(queryKey, { items: [], me: null });
+  await pressControl(/Open at 99 m/);
+
+  await pressControl('Add as a note');
+
+  await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
 });

@@ -15,11 +15,12 @@ import {
   QueryState,
   SkeletonList,
 } from '@/components/ui';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useReport } from '@/hooks/useReport';
 import { requestApi } from '@/services/api';
+import { refreshChangedItem } from '@/services/detail.service';
 import { discardDraft } from '@/services/draft.service';
-import { queryClient } from '@/services/query-client';
 import { queryKeys } from '@/services/query-keys';
 import { getDraft } from '@/stores/draft.store';
 import { showSnackbar } from '@/stores/overlay.store';
@@ -43,7 +44,7 @@ export function AddToReportScreen({ navigation, route }: RootScreenProps<'AddToR
       path: { id: reportId },
       body: { client_uuid: clientUuid, body: note },
     });
-    void queryClient.invalidateQueries({ queryKey: queryKeys.report(reportId) });
+    void refreshChangedItem(queryKeys.report(reportId));
     showSnackbar(t('nearby.noteAdded'));
     // The user may have returned to the draft during the request.
     if (!navigation.isFocused()) return;
@@ -51,6 +52,7 @@ export function AddToReportScreen({ navigation, route }: RootScreenProps<'AddToR
     navigation.popTo('Tabs');
     navigation.navigate('ReportDetail', { reportId });
   });
+  useDiscardGuard(form.formState.isDirty && !isSubmitting);
 
   const footer = (
     <BottomBar>

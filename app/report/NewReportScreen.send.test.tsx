@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { sendOutboxItem } from '@/services/outbox.service';
+import * as Localization from 'expo-localization';
+import { discardOutboxItem, sendOutboxItem } from '@/services/outbox.service';
 import { getDraft } from '@/stores/draft.store';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { FakeProblem } from '../../dev/fake-api';
@@ -39,6 +40,17 @@ it('reminds of the municipality when emergency is switched on', async () => {
   await pressControl('Emergency', 'switch');
 
   expect(screen.getByText(/Please contact the municipality too/)).toBeOnTheScreen();
+});
+
+it("gives the alert radius in the device's measurement system", async () => {
+  const locale = { ...Localization.getLocales()[0], measurementSystem: 'us' };
+  const getLocales = jest.spyOn(Localization, 'getLocales').mockReturnValue([locale]);
+  await (await startFormTest()).openForm();
+
+  await reachLocationStep();
+
+  expect(screen.getByText('Volunteers within 3.1 mi are alerted')).toBeOnTheScreen();
+  getLocales.mockRestore();
 });
 
 it('sends one request when Send is pressed twice', async () => {
@@ -115,17 +127,34 @@ it('says that a queued emergency has alerted nobody', async () => {
   expect(screen.getByText(/Nobody has been alerted yet/)).toBeOnTheScreen();
 });
 
-it('changes from queued to sent when a retry succeeds', async () => {
-  const { api, openForm } = await startFormTest();
-  await openForm();
-  await reachLocationStep();
-  api.failNext('post', '/reports', 'no_response');
-  await pressControl('Send');
-  await screen.findByText('Pending sync');
+describe('after a report is queued', () => {
+  async function queueReport() {
+    const { api, openForm } = await startFormTest();
+    await openForm();
+    await reachLocationStep();
+    api.failNext('post', '/reports', 'no_response');
+    await pressControl('Send');
+    await screen.findByText('Pending sync');
+    return { api, item: useOutboxStore.getState().items.at(-1) };
+  }
 
-  await act(() => sendOutboxItem(useOutboxStore.getState().items.at(-1)));
+  it('offers the created report when a retry succeeds', async () => {
+    const { item } = await queueReport();
 
-  expect(screen.getByText('Report sent')).toBeOnTheScreen();
+    await act(() => sendOutboxItem(item));
+
+    expect(screen.getByRole('button', { name: 'View report' })).toBeOnTheScreen();
+  });
+
+  it('stays refused when the refused item is discarded', async () => {
+    const { api, item } = await queueReport();
+    api.failNext('post', '/reports', new FakeProblem(400, 'invalid_input'));
+    await act(() => sendOutboxItem(item));
+
+    await act(() => discardOutboxItem(item.clientUuid));
+
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  });
 });
 
 it('restores the form of a refused report', async () => {

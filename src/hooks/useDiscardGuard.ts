@@ -1,21 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '@/locales/i18n';
 import { requestConfirmation } from '@/stores/overlay.store';
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    confirmLabel: i18n.t('discard.confirm'),
+    cancelLabel: i18n.t('discard.cancel'),
+    isDestructive: true,
+  });
+}
 
 /** Asks before the screen is removed while `hasUnsavedChanges` is true. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

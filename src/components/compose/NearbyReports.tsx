@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ReportCard } from '@/components/cards';
 import { Icon, Text } from '@/components/ui';
-import { NEARBY_RADIUS_METERS, useNearbyReports } from '@/hooks/compose/useNearbyReports';
+import { DUPLICATE_RADIUS_METERS, useNearbyReports } from '@/hooks/compose/useNearbyReports';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Coordinate } from '@/types/geo.types';
 import { formatDistance } from '@/utils/format';
@@ -15,7 +15,7 @@ export function NearbyReports({ center }: { center: Coordinate }) {
   const navigation = useNavigation();
   const nearbyReports = useNearbyReports(center);
   const count = nearbyReports.length;
-  const message = t('nearby.message', { count, distance: formatDistance(NEARBY_RADIUS_METERS) });
+  const message = t('nearby.message', { count, distance: formatDistance(DUPLICATE_RADIUS_METERS) });
   useAnnouncement(count > 0 ? `${t('nearby.title')} ${message}` : undefined);
   if (count === 0) return null;
 

@@ -8,6 +8,8 @@ import { useDraftForm, type DraftForm } from '@/hooks/compose/useDraftForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
 import type { Report } from '@/types/api.types';
+import { formatDistance } from '@/utils/format';
+import { NEARBY_RADIUS_METERS } from '@/utils/map-items';
 
 import { reportFieldsSchema, type ReportValues } from './form-schemas';
 import { NearbyReports } from './NearbyReports';
@@ -91,6 +93,7 @@ function ReportPreview({ form }: { form: DraftForm<ReportValues> }) {
   const { t } = useTranslation('compose');
   const isOnline = useIsOnline();
   const { need, description = '', is_emergency: isEmergency } = form.draft.values;
+  const distance = formatDistance(NEARBY_RADIUS_METERS);
   return (
     <SummaryCard
       photo={form.photos.items[0]?.source}
@@ -102,7 +105,7 @@ function ReportPreview({ form }: { form: DraftForm<ReportValues> }) {
       }
       tagLabels={[]}
       title={description}
-      details={[t(isOnline ? 'report.previewHint' : 'offlineHint')]}
+      details={[isOnline ? t('report.previewHint', { distance }) : t('offlineHint')]}
     />
   );
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import type { Submission } from '@/hooks/compose/useSubmission';
+import { useBackToMap } from '@/hooks/detail/useBackToMap';
 
 export function SubmissionActions({ submission }: { submission: Submission }) {
   const { t } = useTranslation(['compose', 'common']);
   const navigation = useNavigation();
+  const returnToMap = useBackToMap();
   const { content, state, returnToForm } = submission;
   const closeButton = (
     <Button
@@ -39,10 +41,7 @@ export function SubmissionActions({ submission }: { submission: Submission }) {
 
   return (
     <>
-      <Button
-        label={t('result.actions.map')}
-        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }))}
-      />
+      <Button label={t('result.actions.map')} onPress={returnToMap} />
       <Button
         variant="text"
         size="small"

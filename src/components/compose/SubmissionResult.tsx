@@ -14,6 +14,8 @@ import { useTheme, type Tone } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { getErrorCodeMessage } from '@/utils/error-message';
 import { playHaptic } from '@/utils/feedback';
+import { formatDistance } from '@/utils/format';
+import { NEARBY_RADIUS_METERS } from '@/utils/map-items';
 
 import { SubmissionActions } from './SubmissionActions';
 
@@ -36,6 +38,7 @@ interface ResultText {
 
 function useResultText({ content: { kind }, state }: Submission): ResultText {
   const { t } = useTranslation('compose');
+  const distance = formatDistance(NEARBY_RADIUS_METERS);
   switch (state.status) {
     case 'sending':
       return {
@@ -48,7 +51,7 @@ function useResultText({ content: { kind }, state }: Submission): ResultText {
         title: t(`result.sent.${kind}.title`),
         message: t(`result.sent.${kind}.message`),
         details: [
-          { icon: 'location', text: t(`result.sent.${kind}.now`) },
+          { icon: 'location', text: t(`result.sent.${kind}.now`, { distance }) },
           { icon: 'notifications', text: t(`result.sent.${kind}.later`) },
         ],
       };

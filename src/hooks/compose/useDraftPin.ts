@@ -5,9 +5,7 @@ import { useLocationFix } from '@/hooks/useLocationFix';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { updateDraft, type Draft, type DraftKey } from '@/stores/draft.store';
 import type { Coordinate } from '@/types/geo.types';
-
-/** iOS can answer a request with a cached fix of any age. */
-const MAX_FIX_AGE_MS = 120_000;
+import { MAX_FIX_AGE_MS } from '@/utils/help-proof';
 
 /**
  * Places the draft's pin at a new fix, unless `keepsPosition` is set or the user has moved the pin.
@@ -26,6 +24,7 @@ export function useDraftPin(key: DraftKey, position: Draft['position'], keepsPos
       requestedAtRef.current = Date.now();
       return;
     }
+    // iOS can answer a request with a cached fix of any age.
     const isRecent =
       fixState.status === 'found' &&
       requestedAtRef.current - fixState.fix.timestamp <= MAX_FIX_AGE_MS;

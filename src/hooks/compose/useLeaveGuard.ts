@@ -1,9 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { discardDraft } from '@/services/draft.service';
 import type { DraftKey } from '@/stores/draft.store';
-import { requestConfirmation, showActionSheet } from '@/stores/overlay.store';
+import { showActionSheet } from '@/stores/overlay.store';
 
 interface GuardedForm {
   draftKey: DraftKey;
@@ -16,7 +17,7 @@ interface GuardedForm {
  * dispatches `GO_BACK`; the close button and the iOS swipe dispatch `POP`.
  */
 export function useLeaveGuard(form: GuardedForm, showPreviousStep: (() => void) | null): void {
-  const { t } = useTranslation(['compose', 'common']);
+  const { t } = useTranslation('compose');
   const navigation = useNavigation();
 
   function discardAndLeave(action: NavigationAction): void {
@@ -25,14 +26,7 @@ export function useLeaveGuard(form: GuardedForm, showPreviousStep: (() => void) 
   }
 
   async function confirmDiscardingEdit(action: NavigationAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardAndLeave(action);
+    if (await confirmDiscard()) discardAndLeave(action);
   }
 
   function offerKeepingDraft(action: NavigationAction): void {

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { SendOutcome } from '@/services/outbox.service';
+import { subscribeToOutcomes, type SendOutcome } from '@/services/outbox.service';
 import { getDraftKey, moveOutboxItemToDraft, submitDraft } from '@/services/submit.service';
 import { getDraft } from '@/stores/draft.store';
-import type { OutboxContent, OutboxItem } from '@/stores/outbox.schemas';
-import { useOutboxProgressStore, useOutboxStore } from '@/stores/outbox.store';
+import type { OutboxContent } from '@/stores/outbox.schemas';
+import { findOutboxItem, useOutboxProgressStore } from '@/stores/outbox.store';
 import { toApiError } from '@/utils/api-error';
 
 export type SubmissionState =
@@ -20,27 +20,27 @@ interface Attempt {
   outcome: SendOutcome | null;
 }
 
-/** The outbox continues after a `queued` outcome, so the state then follows the outbox item. */
-function deriveState(
-  outcome: SendOutcome | null,
-  item: OutboxItem | undefined,
-  progress: number,
-): SubmissionState {
+function deriveState(outcome: SendOutcome | null, progress: number): SubmissionState {
   if (!outcome) return { status: 'sending', progress };
   if (outcome.status === 'refused') return { status: 'refused', errorCode: outcome.error.code };
-  if (outcome.status === 'sent') return outcome;
-  if (!item) return { status: 'sent', id: null };
-  if (item.status === 'pending') return outcome;
-  return { status: 'refused', errorCode: item.lastErrorCode ?? 'unknown' };
+  return outcome;
 }
 
 /** Sends a form's draft through the outbox. `submission` is null while the form is shown. */
 export function useSubmission() {
   const [attempt, setAttempt] = useState<Attempt | null>(null);
-  const item = useOutboxStore(({ items }) =>
-    items.find(({ clientUuid }) => clientUuid === attempt?.clientUuid),
-  );
   const progress = useOutboxProgressStore((state) => (attempt && state[attempt.clientUuid]) ?? 0);
+
+  // The outbox continues after a `queued` outcome, so each later attempt replaces that outcome.
+  useEffect(
+    () =>
+      subscribeToOutcomes(({ clientUuid }, outcome) =>
+        setAttempt((current) =>
+          current?.clientUuid === clientUuid && current.outcome ? { ...current, outcome } : current,
+        ),
+      ),
+    [],
+  );
 
   async function submitContent(content: OutboxContent): Promise<void> {
     const key = getDraftKey(content);
@@ -55,6 +55,7 @@ export function useSubmission() {
   }
 
   async function returnToForm(): Promise<void> {
+    const item = attempt && findOutboxItem(attempt.clientUuid);
     if (item) await moveOutboxItemToDraft(item);
     setAttempt(null);
   }
@@ -62,7 +63,7 @@ export function useSubmission() {
   return {
     submission: attempt && {
       content: attempt.content,
-      state: deriveState(attempt.outcome, item, progress),
+      state: deriveState(attempt.outcome, progress),
       returnToForm: () => void returnToForm(),
     },
     submitContent: (content: OutboxContent) => void submitContent(content),
