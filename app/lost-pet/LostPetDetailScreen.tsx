@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailFallback } from '@/components/detail/DetailFallback';
 import { DetailLayout } from '@/components/detail/DetailLayout';
+import { CloseNoticeDialog } from '@/components/lost-pet/CloseNoticeDialog';
 import { ContactNote } from '@/components/lost-pet/ContactNote';
 import { LostPetActionBar } from '@/components/lost-pet/LostPetActionBar';
 import { LostPetStatusCard } from '@/components/lost-pet/LostPetStatusCard';
@@ -10,6 +11,7 @@ import { SightingSection } from '@/components/lost-pet/SightingSection';
 import { StaleDataBanner } from '@/components/ui';
 import { useDetailState } from '@/hooks/detail/useDetailState';
 import { useLiveItem } from '@/hooks/detail/useLiveItem';
+import { useNoticeClosing } from '@/hooks/detail/useNoticeClosing';
 import { useLostPet } from '@/hooks/useLostPet';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { useSafetyActions } from '@/hooks/useSafetyActions';
@@ -24,6 +26,7 @@ export function LostPetDetailScreen({ navigation, route }: RootScreenProps<'Lost
   const userId = useUserId();
   const createSafetyActions = useSafetyActions();
   const openDirections = useOpenDirections();
+  const closing = useNoticeClosing(lostPetId);
   const state = useDetailState('lost_pet', lostPetId, useLostPet(lostPetId));
   const { card: lostPet, details, error, isGone } = state;
   const streamPath = isGone ? null : `/lostpets/${encodeURIComponent(lostPetId)}/stream`;
@@ -53,7 +56,12 @@ export function LostPetDetailScreen({ navigation, route }: RootScreenProps<'Lost
   ];
   const menuTitle = isOwner ? lostPet.name : t('byline', { name: lostPet.owner.first_name });
   const footer = isActive && (
-    <LostPetActionBar lostPet={lostPet} contactNote={details?.contact_note} isOwner={isOwner} />
+    <LostPetActionBar
+      lostPet={lostPet}
+      contactNote={details?.contact_note}
+      isOwner={isOwner}
+      closing={closing}
+    />
   );
   const contactNote = isActive && details && <ContactNote lostPet={details} isOwner={isOwner} />;
 
@@ -71,6 +79,7 @@ export function LostPetDetailScreen({ navigation, route }: RootScreenProps<'Lost
       {!isOwner && contactNote}
       <SightingSection lostPet={lostPet} isOwner={isOwner} />
       {isOwner && contactNote}
+      {closing.isDialogOpen && <CloseNoticeDialog name={lostPet.name} closing={closing} />}
     </DetailLayout>
   );
 }

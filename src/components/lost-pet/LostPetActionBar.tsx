@@ -5,22 +5,27 @@ import { useAdapters } from '@/adapters';
 import { FooterButton } from '@/components/detail/FooterButton';
 import { BottomBar } from '@/components/layout';
 import { ButtonRow } from '@/components/ui';
+import type { NoticeClosing } from '@/hooks/detail/useNoticeClosing';
 import { showSnackbar } from '@/stores/overlay.store';
 import type { LostPetCard } from '@/types/api.types';
 import { createMapUrl } from '@/utils/directions';
 import { getErrorMessage } from '@/utils/error-message';
 import { formatDate } from '@/utils/format';
 
-import { CloseNoticeButton } from './CloseNoticeButton';
-
 interface LostPetActionBarProps {
   lostPet: LostPetCard;
   /** Undefined while only the notice's card is known. */
   contactNote: string | undefined;
   isOwner: boolean;
+  closing: NoticeClosing;
 }
 
-export function LostPetActionBar({ lostPet, contactNote, isOwner }: LostPetActionBarProps) {
+export function LostPetActionBar({
+  lostPet,
+  contactNote,
+  isOwner,
+  closing,
+}: LostPetActionBarProps) {
   const { t } = useTranslation(['lostPet', 'common']);
   const navigation = useNavigation();
   const { links } = useAdapters();
@@ -48,7 +53,12 @@ export function LostPetActionBar({ lostPet, contactNote, isOwner }: LostPetActio
           onPress={shareNotice}
         />
         {isOwner ? (
-          <CloseNoticeButton lostPet={lostPet} />
+          <FooterButton
+            icon="checkmark-circle"
+            label={t('close.action')}
+            isLoading={closing.isPending}
+            onPress={closing.openDialog}
+          />
         ) : (
           <FooterButton
             icon="eye"

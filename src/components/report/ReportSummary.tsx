@@ -13,12 +13,12 @@ export function ReportSummary({ report }: { report: ReportCard }) {
   const isHeadline = countCharacters(report.description) <= MAX_HEADLINE_CHARACTERS;
   return (
     <View className="gap-2.5">
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        {report.is_emergency && report.status === 'open' && <EmergencyTag />}
-        <NeedTag need={report.need} />
-        <View className="ml-auto max-w-full">
-          <StatusTag status={report.status} />
+      <View className="flex-row flex-wrap items-start justify-between gap-1.5">
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          {report.is_emergency && report.status === 'open' && <EmergencyTag />}
+          <NeedTag need={report.need} />
         </View>
+        <StatusTag status={report.status} />
       </View>
       <Text selectable role="heading" variant={isHeadline ? 'heading' : 'large'}>
         {report.description}
