@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { getPreferences } from '@/stores/preferences.store';
 import { getUserId } from '@/stores/session.store';
 import { createLeaderboardRow, createUser } from '../../dev/fake-api';
+import { submitReport } from '../../dev/fake-api/outbox-test-support';
 import { startTestServices } from '../../dev/fake-api/test-setup';
 import { renderScreen } from '../../dev/testing/render';
 import { ProfileScreen } from './ProfileScreen';
@@ -78,6 +79,17 @@ it.each([
   await pressButton(rowName);
 
   expect(navigationActions).toMatchObject([{ payload: { name: routeName } }]);
+});
+
+it('counts the reports that wait to be sent', async () => {
+  api.isReachable = false;
+  await renderProfile();
+
+  await act(() => submitReport(adapters));
+
+  expect(
+    screen.getByRole('button', { name: 'My reports and notices, 1 pending sync' }),
+  ).toBeOnTheScreen();
 });
 
 it('has no Moderation row for an ordinary user', async () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ButtonRow, Card, Icon, IconCircle, Text } from '@/components/ui';
+import { Button, Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
@@ -52,9 +52,9 @@ export function PlaceCard({ place }: { place: Place }) {
           )}
         </View>
       </View>
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-2.5">
         {phone === null ? (
-          <View className="min-h-11 justify-center">
+          <View className="min-w-[38%] max-w-full grow justify-center">
             <Text variant="caption" tone="muted" className="text-center">
               {t('noPhone')}
             </Text>
@@ -62,6 +62,7 @@ export function PlaceCard({ place }: { place: Place }) {
         ) : (
           <Button
             size="small"
+            className="min-w-[38%] grow"
             variant="tonal"
             icon="call"
             label={t('common:actions.call')}
@@ -71,13 +72,14 @@ export function PlaceCard({ place }: { place: Place }) {
         )}
         <Button
           size="small"
+          className="min-w-[38%] grow"
           variant="outline"
           icon="navigate"
           label={t('common:actions.directions')}
           spokenLabel={t('directions', { name })}
           onPress={() => openDirections(place)}
         />
-      </ButtonRow>
+      </View>
     </Card>
   );
 }
