@@ -88,7 +88,7 @@ test('acceptance check 6: a photo of a wall fails, and an approved request earns
   await getButton(helperPhone.page, 'Back to the report').click();
 
   await ownerPhone.tapNotification(/Mateo/);
-  await getButton(ownerPhone.page, 'Approve the help of Mateo').click();
+  await getButton(ownerPhone.page, "Approve Mateo's help").click();
 
   await helperPhone.tapNotification(/Your help was confirmed/);
   await expect(helperPhone.page.getByText('+15 points')).toBeVisible();

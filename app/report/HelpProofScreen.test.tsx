@@ -95,7 +95,7 @@ describe('a verified photo', () => {
 
     await takePhoto();
 
-    await screen.findByText('This report cannot take your help');
+    await screen.findByText('Your help could not be recorded');
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });

@@ -190,7 +190,7 @@ describe('the owner', () => {
     const claim = createClaim({ report_id: report.id });
     api.handle('post', '/claims/{id}/reject', () => Object.assign(claim, { state: 'rejected' }));
     await renderDetail({ owner: user, claims: [claim] });
-    await pressButton('Reject the help of Bruno');
+    await pressButton("Reject Bruno's help");
 
     await pressButton('Reject request');
 
@@ -203,7 +203,7 @@ describe('the owner', () => {
     });
     await renderDetail({ owner: user, claims: [createClaim({ report_id: report.id })] });
 
-    await pressButton('Approve the help of Bruno');
+    await pressButton("Approve Bruno's help");
 
     expect(await screen.findByText(/This has changed in the meantime/)).toBeOnTheScreen();
   });

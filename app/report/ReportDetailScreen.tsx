@@ -7,7 +7,7 @@ import { NoteSection } from '@/components/report/NoteSection';
 import { OwnClaimBanner } from '@/components/report/OwnClaimBanner';
 import { OwnerActionBar } from '@/components/report/OwnerActionBar';
 import { PendingClaimCard } from '@/components/report/PendingClaimCard';
-import { ReportLocation } from '@/components/report/ReportLocation';
+import { ReportMapSection } from '@/components/report/ReportMapSection';
 import { ReportStatusCard } from '@/components/report/ReportStatusCard';
 import { ReportSummary } from '@/components/report/ReportSummary';
 import { RespondersCard } from '@/components/report/RespondersCard';
@@ -81,7 +81,7 @@ export function ReportDetailScreen({ navigation, route }: RootScreenProps<'Repor
       )}
       {isOpen && <RespondersCard report={report} />}
       <NoteSection report={report} details={details} />
-      <ReportLocation report={report} />
+      <ReportMapSection report={report} />
     </DetailLayout>
   );
 }

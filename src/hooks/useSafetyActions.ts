@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { requestApi } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { blockUser, refreshAfterBlock } from '@/services/safety.service';
 import { requestConfirmation, showSnackbar, type SheetAction } from '@/stores/overlay.store';
 import { useUserId } from '@/stores/session.store';
 import type { FlagTargetType, PublicUser } from '@/types/api.types';
@@ -33,16 +32,14 @@ export function useSafetyActions(): (target: SafetyTarget) => SheetAction[] {
     });
     if (!isConfirmed) return;
     try {
-      await requestApi('post', '/blocks', { body: { blocked_id: author.id } });
+      await blockUser(author.id);
     } catch (error) {
       showSnackbar(getErrorMessage(error));
       return;
     }
     showSnackbar(t('safety.blocked', { name }));
     onBlocked?.();
-    // An inactive query would show the blocked user's content until its next refetch.
-    queryClient.removeQueries({ type: 'inactive' });
-    await queryClient.invalidateQueries();
+    await refreshAfterBlock();
   }
 
   function createFlagAction(label: string, targetType: FlagTargetType, targetId: string) {

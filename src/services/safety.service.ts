@@ -10,6 +10,16 @@ export async function createFlag(body: CreateFlagRequest): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: queryKeys.flags });
 }
 
+export async function blockUser(userId: string): Promise<void> {
+  await requestApi('post', '/blocks', { body: { blocked_id: userId } });
+}
+
+export function refreshAfterBlock(): Promise<void> {
+  // An inactive query would show the blocked user's content until its next refetch.
+  queryClient.removeQueries({ type: 'inactive' });
+  return queryClient.invalidateQueries();
+}
+
 export async function unblockUser(userId: string): Promise<void> {
   await requestApi('delete', '/blocks/{blocked_id}', { path: { blocked_id: userId } });
 }

@@ -3,9 +3,9 @@ import type { Coordinate, LocationFix } from '@/types/geo.types';
 
 import { calculateDistanceMeters } from './geo';
 
-export const MIN_LABEL_CONFIDENCE = 0.6;
+const MIN_LABEL_CONFIDENCE = 0.6;
 export const MAX_PROOF_DISTANCE_METERS = 150;
-export const MAX_FIX_ACCURACY_METERS = 150;
+const MAX_FIX_ACCURACY_METERS = 150;
 export const MAX_FIX_AGE_MS = 120_000;
 
 /** ML Kit's animal labels, without insects and the ambiguous ones such as "Boxer", plus "Animal". */

@@ -1,11 +1,9 @@
-import { focusManager, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import type { QueryKey } from '@tanstack/react-query';
 
 import { refetchAfterPendingRequests } from '@/services/map.service';
 
 import { useEventStream } from '../useEventStream';
-
-const POLL_INTERVAL_MS = 15_000;
+import { usePolling } from '../usePolling';
 
 /**
  * Refetches the queries under `queryKey` on each event of the stream at `path`, and polls while
@@ -14,15 +12,7 @@ const POLL_INTERVAL_MS = 15_000;
 export function useLiveItem(path: string | null, queryKey: QueryKey): () => void {
   const refetchItem = () => void refetchAfterPendingRequests(queryKey);
   const streamState = useEventStream(path, { onEvent: refetchItem, onConnect: refetchItem });
-  const pollItem = useEffectEvent(() => {
-    if (focusManager.isFocused()) refetchItem();
-  });
-
-  useEffect(() => {
-    if (streamState !== 'down') return;
-    const timer = setInterval(() => pollItem(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [streamState]);
+  usePolling(streamState === 'down', refetchItem);
 
   return refetchItem;
 }

@@ -7,7 +7,7 @@ import { SectionHeading } from '@/components/detail/SectionHeading';
 import type { ReportCard } from '@/types/api.types';
 import { getPinVariant } from '@/utils/map-pins';
 
-export function ReportLocation({ report }: { report: ReportCard }) {
+export function ReportMapSection({ report }: { report: ReportCard }) {
   const { t } = useTranslation('report');
   const { map } = useAdapters();
   if (!map.isAvailable) return null;
