@@ -55,6 +55,8 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const languageSuffix = SCENE_LANGUAGE === 'en' ? '' : `.${SCENE_LANGUAGE}`;
   const scaleSuffix = SCENE_TEXT_SCALE === 1 ? '' : `.x${SCENE_TEXT_SCALE}`;
   const checkedSchemes = new Set<string>();
+  // A screen that is still mounting would miss the change of colour scheme.
+  await waitUntilSettled(phone);
 
   for (const variant of VARIANTS.filter((candidate) => variantFilter.test(candidate.name))) {
     const fileName = `${name}.${variant.name}${languageSuffix}${scaleSuffix}.png`;

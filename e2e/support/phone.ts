@@ -68,13 +68,15 @@ export class Phone {
     await expect(collapseButton).toBeVisible();
 
     // The list is virtualized, so a distant card exists only after scrolling.
-    const card = this.page.getByTestId('map-list').getByRole('button', { name: text }).first();
+    const list = this.page.getByTestId('map-list');
+    const card = list.getByRole('button', { name: text }).first();
     await expect(async () => {
       if ((await card.count()) === 0) {
-        await this.page.getByTestId('map-list').getByRole('button').last().scrollIntoViewIfNeeded();
+        await list.evaluate((element) => element.scrollBy(0, element.clientHeight));
       }
+      expect(await card.count()).toBe(1);
       await card.click({ timeout: 5000 });
-    }).toPass({ timeout: 40_000 });
+    }).toPass({ intervals: [250], timeout: 40_000 });
   }
 
   runBackgroundTask(): Promise<void> {
