@@ -4,7 +4,7 @@ import type { MapFilter, MapQuery } from '@/types/map.types';
 import { calculateDistanceMeters, containsCoordinate } from './geo';
 
 /** The API returns at most 150 markers for reports and 50 for lost pets. */
-export const MAX_MARKER_COUNT = 200;
+const MAX_MARKER_COUNT = 200;
 /** Pins this close overlap at every zoom level. */
 export const SHARED_SPOT_RADIUS_METERS = 3;
 

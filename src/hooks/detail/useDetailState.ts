@@ -5,7 +5,7 @@ import { findCachedCard, type CardOfKind } from '@/services/detail.service';
 import type { MapItemKind } from '@/types/api.types';
 import { hasErrorCode } from '@/utils/api-error';
 
-import { useLatestError } from '../map/useLatestError';
+import { useLatestError } from '../useLatestError';
 
 export interface DetailState<TCard, TDetails> {
   /** The loaded item, or its card from a cached list until then. Undefined once it is gone. */

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { requestApi } from '@/services/api';
 import { queryKeys } from '@/services/query-keys';
 
-import { useLatestError } from '../map/useLatestError';
+import { useLatestError } from '../useLatestError';
 
 interface Page<TItem> {
   items: TItem[];

@@ -7,7 +7,7 @@ import { roundCoordinate } from '@/utils/geo';
 import { countTotals, mergePages, ORIGIN_STEP_DEGREES, sortByDistance } from '@/utils/map-items';
 import { matchesFilter, matchesQuery } from '@/utils/map-pins';
 import { useOfflineData } from '../useOfflineData';
-import { useLatestError } from './useLatestError';
+import { useLatestError } from '../useLatestError';
 import { useUnexpiredItems } from './useUnexpiredItems';
 
 /**

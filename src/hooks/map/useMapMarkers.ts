@@ -5,7 +5,7 @@ import type { Cluster } from '@/types/api.types';
 import type { MapQuery } from '@/types/map.types';
 import { matchesFilter } from '@/utils/map-pins';
 import { useOfflineData } from '../useOfflineData';
-import { useLatestError } from './useLatestError';
+import { useLatestError } from '../useLatestError';
 import { useUnexpiredItems } from './useUnexpiredItems';
 
 const NO_CLUSTERS: Cluster[] = [];

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { focusManager } from '@tanstack/react-query';
 import { createMarkersQuery, refetchMap, removeCachedItem } from '@/services/map.service';
 import { queryClient } from '@/services/query-client';
 import { queryKeys } from '@/services/query-keys';
@@ -10,10 +8,10 @@ import { expandBoundingBox, expandToGrid, serializeBoundingBox } from '@/utils/g
 import { NEARBY_RADIUS_METERS } from '@/utils/map-items';
 import { applyPinEvent, matchesQuery } from '@/utils/map-pins';
 import { useEventStream, type StreamState } from '../useEventStream';
+import { usePolling } from '../usePolling';
 import { useDelayedRefetch } from './useDelayedRefetch';
 
-export const POLL_INTERVAL_MS = 15_000;
-export const REFETCH_DELAY_MS = 500;
+const REFETCH_DELAY_MS = 500;
 /** A clustered viewport is large: it gets more events, and each query costs more. */
 export const CLUSTERED_REFETCH_DELAY_MS = 3000;
 
@@ -50,13 +48,7 @@ export function useMapStream(query: MapQuery | null, onNewPin: (pin: Pin) => voi
 
   const path = query && createStreamPath(query.bounds);
   const streamState = useEventStream(path, { onEvent: handleEvent, onConnect: refetchMap });
-
-  const isPolling = path !== null && streamState !== 'live';
-  useEffect(() => {
-    if (!isPolling) return;
-    const timer = setInterval(() => focusManager.isFocused() && refetchMap(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isPolling]);
+  usePolling(path !== null && streamState !== 'live', refetchMap);
 
   return streamState;
 }
