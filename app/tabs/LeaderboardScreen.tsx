@@ -10,16 +10,16 @@ import { RankRow } from '@/components/leaderboard/RankRow';
 import { ScoringCard } from '@/components/leaderboard/ScoringCard';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Banner, EmptyState, SegmentedControl } from '@/components/ui';
-import { useLeaderboard, type LeaderboardPeriod } from '@/hooks/community/useLeaderboard';
+import { useLeaderboard, type RankingPeriod } from '@/hooks/community/useLeaderboard';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createLeaderboardItems, type LeaderboardItem } from '@/utils/leaderboard';
 
-const PERIODS: LeaderboardPeriod[] = ['month', 'all'];
+const PERIODS: RankingPeriod[] = ['month', 'all'];
 
 export function LeaderboardScreen() {
   const { t } = useTranslation(['community', 'common']);
   const navigation = useNavigation();
-  const [period, setPeriod] = useState<LeaderboardPeriod>('month');
+  const [period, setPeriod] = useState<RankingPeriod>('month');
   const query = useLeaderboard(period);
   // Three columns cannot hold large text.
   const hasPodium = !useIsLargeText();

@@ -21,6 +21,8 @@ export function PlaceCard({ place }: { place: Place }) {
   const callPhone = useCallPhone();
   const openDirections = useOpenDirections();
   const { name, kind, address, phone, opening_hours: openingHours } = place;
+  // One width with and without a phone keeps Directions aligned from card to card.
+  const callClassName = isLargeText ? 'grow' : 'min-w-[42%]';
 
   return (
     <Card className="gap-3">
@@ -54,7 +56,7 @@ export function PlaceCard({ place }: { place: Place }) {
       </View>
       <View className="flex-row flex-wrap gap-2.5">
         {phone === null ? (
-          <View className="min-w-[38%] max-w-full grow justify-center">
+          <View className={mergeClassNames('max-w-full justify-center', callClassName)}>
             <Text variant="caption" tone="muted" className="text-center">
               {t('noPhone')}
             </Text>
@@ -62,7 +64,7 @@ export function PlaceCard({ place }: { place: Place }) {
         ) : (
           <Button
             size="small"
-            className="min-w-[38%] grow"
+            className={callClassName}
             variant="tonal"
             icon="call"
             label={t('common:actions.call')}
@@ -72,7 +74,7 @@ export function PlaceCard({ place }: { place: Place }) {
         )}
         <Button
           size="small"
-          className="min-w-[38%] grow"
+          className="grow"
           variant="outline"
           icon="navigate"
           label={t('common:actions.directions')}

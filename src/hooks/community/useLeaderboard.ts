@@ -4,9 +4,9 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { requestApi } from '@/services/api';
 import { queryKeys } from '@/services/query-keys';
 
-export type LeaderboardPeriod = 'month' | 'all';
+export type RankingPeriod = 'month' | 'all';
 
-export function useLeaderboard(period: LeaderboardPeriod) {
+export function useLeaderboard(period: RankingPeriod) {
   useRefetchOnFocus(queryKeys.leaderboards);
   return useQuery({
     queryKey: queryKeys.leaderboard(period),
