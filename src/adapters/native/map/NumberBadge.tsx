@@ -14,8 +14,12 @@ export function NumberBadge({ variant, value }: Pick<NumberMarkerProps, 'variant
   const color = isTrail ? tones.lost_pet.fill : WHITE;
   const clusterColor = hasEmergency ? tones.emergency.fill : map.cluster;
   const colorStyle = { backgroundColor: isTrail ? WHITE : clusterColor, borderColor: color };
+  // A flattened view would give the marker two children, the background and the text.
   return (
-    <View style={[styles.badge, isTrail ? styles.trail : styles.cluster, colorStyle]}>
+    <View
+      collapsable={false}
+      style={[styles.badge, isTrail ? styles.trail : styles.cluster, colorStyle]}
+    >
       <Text style={[styles.text, { color }]}>
         {hasEmergency && '! '}
         {abbreviateCount(value)}

@@ -94,6 +94,13 @@ describe('markers', () => {
     expect(screen.getByLabelText('Health')).toHaveProp('title', 'Health');
   });
 
+  it("passes a pin's artwork as icon on iOS and as image on Android", () => {
+    render(<PinMarker coordinate={COORDINATE} variant="health" label="Health" />);
+    const { props } = screen.getByLabelText('Health');
+    const expectedName = Platform.OS === 'ios' ? 'icon' : 'image';
+    expect(['icon', 'image'].filter((name) => props[name])).toEqual([expectedName]);
+  });
+
   it("anchors a pin at the artwork's tip", () => {
     render(<PinMarker coordinate={COORDINATE} variant="health" label="Health" />);
     const { anchor } = screen.getByLabelText('Health').props;

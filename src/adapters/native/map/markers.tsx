@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 import { Marker, Polyline, type MapMarker, type MapMarkerProps } from 'react-native-maps';
 import { useTheme } from '@/theme';
 import type { NumberMarkerProps, PinMarkerProps, TrailLineProps } from '../../map.types';
@@ -30,11 +31,13 @@ function LabeledMarker({ label, onPress, ...markerProps }: LabeledMarkerProps) {
 }
 
 export function PinMarker({ coordinate, variant, onDragEnd, ...labelProps }: PinMarkerProps) {
+  const image = PIN_IMAGES[variant];
   return (
     <LabeledMarker
       {...labelProps}
       coordinate={toLatLng(coordinate)}
-      image={PIN_IMAGES[variant]}
+      // On iOS, `image` creates a view that the map redraws continuously. Android has no `icon`.
+      {...(Platform.OS === 'ios' ? { icon: image } : { image })}
       anchor={PIN_ANCHOR}
       zIndex={getPinZIndex(variant)}
       draggable={onDragEnd !== undefined}
