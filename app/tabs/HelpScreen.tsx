@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PageTitle, Screen } from '@/components/layout';
 import { PagedList } from '@/components/layout/PagedList';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { KindChips } from '@/components/places/KindChips';
 import { MissingLocationBanner, MissingLocationState } from '@/components/places/MissingLocation';
 import { NoPlacesState } from '@/components/places/NoPlacesState';
@@ -30,7 +30,7 @@ export function HelpScreen() {
             <PageTitle
               title={t('title')}
               subtitle={t('subtitle', { distance: formatDistance(PLACE_RADIUS_METERS) })}
-              trailing={<NotificationBell />}
+              trailing={<InboxButton />}
               className="pt-2"
             />
             <KindChips filter={filter} onFilterChange={setFilter} />

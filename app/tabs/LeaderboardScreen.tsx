@@ -8,7 +8,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { LeaderboardSkeleton, Podium } from '@/components/leaderboard/Podium';
 import { RankRow } from '@/components/leaderboard/RankRow';
 import { ScoringCard } from '@/components/leaderboard/ScoringCard';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { Banner, EmptyState, SegmentedControl } from '@/components/ui';
 import { useLeaderboard, type RankingPeriod } from '@/hooks/community/useLeaderboard';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -51,7 +51,7 @@ export function LeaderboardScreen() {
           <>
             <PageTitle
               title={t('common:tabs.Leaderboard')}
-              trailing={<NotificationBell />}
+              trailing={<InboxButton />}
               className="pt-2"
             />
             <SegmentedControl

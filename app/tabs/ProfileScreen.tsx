@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PageTitle, ScrollScreen } from '@/components/layout';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { AccountRows } from '@/components/profile/AccountRows';
 import { ActivityRows } from '@/components/profile/ActivityRows';
 import { BadgeGrid, BadgeGridSkeleton } from '@/components/profile/BadgeGrid';
@@ -26,7 +26,7 @@ export function ProfileScreen() {
 
   return (
     <ScrollScreen contentClassName="gap-3 pb-8">
-      <PageTitle title={t('common:tabs.Profile')} trailing={<NotificationBell />} />
+      <PageTitle title={t('common:tabs.Profile')} trailing={<InboxButton />} />
       <StaleDataBanner
         error={error}
         onRetry={() => void Promise.all([refetch(), leaderboard.refetch()])}

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FeedRow } from '@/components/detail/FeedRow';
 import { MenuButton } from '@/components/detail/MenuButton';
-import { Button, Photo, Text, Touchable } from '@/components/ui';
+import { PhotoThumbnails } from '@/components/detail/PhotoThumbnails';
+import { Button, Text } from '@/components/ui';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
 import { useSafetyActions } from '@/hooks/useSafetyActions';
 import { formatAge } from '@/utils/format';
@@ -12,7 +12,6 @@ import type { NumberedSighting } from '@/utils/sightings';
 
 export function SightingRow({ sighting, now }: { sighting: NumberedSighting; now: number }) {
   const { t } = useTranslation(['lostPet', 'report', 'common']);
-  const navigation = useNavigation();
   const openDirections = useOpenDirections();
   const createSafetyActions = useSafetyActions();
   const { id, number, reporter, photos } = sighting;
@@ -38,20 +37,11 @@ export function SightingRow({ sighting, now }: { sighting: NumberedSighting; now
         />
       }
     >
-      {photos.length > 0 && (
-        <View className="mt-2 flex-row flex-wrap gap-2">
-          {photos.map((photo, index) => (
-            <Touchable
-              key={photo.id}
-              label={t('report:photos.open', { number: index + 1, total: photos.length })}
-              onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
-              className="rounded-xl"
-            >
-              <Photo source={photo} size="thumbnail" label={null} className="h-16 w-16" />
-            </Touchable>
-          ))}
-        </View>
-      )}
+      <PhotoThumbnails
+        photos={photos}
+        getLabel={(values) => t('report:photos.open', values)}
+        className="mt-2"
+      />
       <Button
         size="small"
         variant="text"

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { CityPill } from './CityPill';
 import { FilterChips } from './FilterChips';
 
@@ -25,7 +25,7 @@ export function MapHeader({ cityName, streamState, filter, onFilterChange }: Map
   if (fontScale >= SINGLE_ROW_FONT_SCALE) {
     return (
       <ScrollingRow>
-        <NotificationBell />
+        <InboxButton />
         {filterChips}
         {cityPill}
       </ScrollingRow>
@@ -35,7 +35,7 @@ export function MapHeader({ cityName, streamState, filter, onFilterChange }: Map
     <>
       <View pointerEvents="box-none" className="flex-row items-center gap-3 px-4 pt-2">
         <View className="flex-1">{cityPill}</View>
-        <NotificationBell />
+        <InboxButton />
       </View>
       <ScrollingRow>{filterChips}</ScrollingRow>
     </>

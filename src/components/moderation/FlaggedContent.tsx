@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Photo, Text, Touchable } from '@/components/ui';
+import { PhotoThumbnails } from '@/components/detail/PhotoThumbnails';
+import { Text } from '@/components/ui';
 import type { ModerationCase } from '@/types/api.types';
 
 export function FlaggedContent({
@@ -13,30 +13,11 @@ export function FlaggedContent({
   photos: ModerationCase['photos'];
 }) {
   const { t } = useTranslation('safety');
-  const navigation = useNavigation();
 
   return (
     <View className="gap-2.5 rounded-control bg-surface p-3">
       <Text>{text}</Text>
-      {photos.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {photos.map((photo, index) => (
-            <Touchable
-              key={photo.id}
-              label={t('moderation.photo', { number: index + 1, total: photos.length })}
-              onPress={() => navigation.navigate('PhotoViewer', { photos, index })}
-              className="rounded-xl"
-            >
-              <Photo
-                source={photo}
-                label={null}
-                size="thumbnail"
-                className="h-[72px] w-[72px] rounded-xl bg-border"
-              />
-            </Touchable>
-          ))}
-        </View>
-      )}
+      <PhotoThumbnails photos={photos} getLabel={(values) => t('moderation.photo', values)} />
     </View>
   );
 }

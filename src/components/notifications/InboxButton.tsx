@@ -7,7 +7,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const MAX_BADGE_COUNT = 9;
 
-export function NotificationBell() {
+export function InboxButton() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const { unreadCount } = useInbox();
