@@ -106,8 +106,9 @@ it('announces a note that arrives live', async () => {
   await emitItemChange(api, 'report');
 
   await screen.findByText('Bringing a carrier');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'New note from Bruno: Bringing a carrier',
+    { queue: true },
   );
 });
 

@@ -60,8 +60,8 @@ describe('pins', () => {
     await emitMapEvent(api, { event: 'pin_upserted', data: toPin(report) });
 
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-        expect.stringMatching(/^New nearby: Emergency, Health, .+ away$/),
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        expect.stringMatching(/^New nearby: Emergency, Health, .+ away$/, { queue: true }),
       ),
     );
   });

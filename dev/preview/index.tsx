@@ -1,4 +1,5 @@
 // These come first: expo/fetch captures the global fetch when it is imported.
+import './simulated-announcements';
 import './simulated-clipping';
 import './simulated-network';
 import './simulated-text-scale';

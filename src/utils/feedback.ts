@@ -12,7 +12,7 @@ export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
   void HAPTIC_EFFECTS[effect]();
 }
 
-/** Has the screen reader speak `message` without moving its focus. */
+/** Has the screen reader speak `message` after its current speech, without moving its focus. */
 export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -21,6 +22,7 @@ export function SnackbarHost() {
 
 function ActiveSnackbar({ message, action }: SnackbarOptions) {
   useAnnouncement(message);
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Snackbar
       visible
@@ -28,7 +30,7 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
       accessibilityLiveRegion="none"
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={hideSnackbar}
-      wrapperStyle={{ bottom: BOTTOM_OFFSET }}
+      wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
       style={{ borderRadius: radii.control, marginHorizontal: 16 }}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -10,7 +10,7 @@ const renderElement = (element) => renderWithProviders(element, createFakeAdapte
 
 beforeEach(() => {
   jest.useFakeTimers();
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -57,7 +57,10 @@ describe('TextField', () => {
   it('announces its error', async () => {
     await renderElement(<TextField label="Note" value="" error="Too short" />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too short');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Too short',
+      { queue: true },
+    );
   });
 });
 

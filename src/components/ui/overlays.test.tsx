@@ -89,7 +89,10 @@ describe('showSnackbar', () => {
   it('announces the message', () => {
     act(() => showSnackbar('Report sent'));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Report sent');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Report sent',
+      { queue: true },
+    );
   });
 
   it('removes the message after its duration', () => {

@@ -9,7 +9,8 @@ import { getPinZIndex, PIN_IMAGES, PIN_SIZE, PIN_TIP } from './pin-images';
 
 const PIN_ANCHOR = { x: PIN_TIP.x / PIN_SIZE.width, y: PIN_TIP.y / PIN_SIZE.height };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const TRAIL_DASH_PATTERN = [8, 8];
+/** Google Maps on iOS measures dashes in metres, so the line is solid there. */
+const TRAIL_DASH_PATTERN = Platform.select({ android: [8, 8] });
 
 type LabeledMarkerProps = Omit<MapMarkerProps, 'onPress'> & { label: string; onPress?: () => void };
 
