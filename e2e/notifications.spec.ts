@@ -24,13 +24,14 @@ function waitForRegistration({ page }: Phone, isExpected: (body: PutDeviceReques
 }
 
 const alertTest = test.extend<{
-  openAlertedPhone: (user: TestUser, northMeters?: number) => Promise<Phone>;
+  openAlertedPhone: (user: TestUser, northMeters?: number, locale?: string) => Promise<Phone>;
 }>({
   openAlertedPhone: async ({ openPhone }, use) => {
-    await use(async (user, northMeters = 0) => {
+    await use(async (user, northMeters = 0, locale = 'en-UY') => {
       let registration;
       const phone = await openPhone(user, {
         position: getPositionAt(northMeters),
+        context: { locale },
         prepare: async (newPhone) =>
           void (registration = waitForRegistration(newPhone, (body) => body.lat)),
       });
@@ -120,6 +121,27 @@ alertTest('lost-pet notices alert only after opting in', async ({ api, openAlert
 
   await expect.poll(() => readShownBodies(phone)).toEqual(['Notice after opting in']);
 });
+
+for (const { locale, title, claimLabel } of [
+  { locale: 'es-UY', title: 'Emergencia cerca de ti', claimLabel: 'Ayudé' },
+  { locale: 'tr-TR', title: 'Yakında acil durum var', claimLabel: 'Yardım ettim' },
+]) {
+  alertTest(
+    `an alert and its report follow the locale ${locale}`,
+    async ({ api, openAlertedPhone }) => {
+      const phone = await openAlertedPhone(await api.createUser(), 0, locale);
+      const reporter = await api.createUser();
+      await reporter.createReport({ description: 'Cat hit by a car', is_emergency: true });
+      await expect
+        .poll(async () => (await phone.readDevice()).notifications)
+        .toMatchObject([{ title }]);
+
+      await phone.tapNotification(/Cat hit by a car/);
+
+      await expect(getButton(phone.page, claimLabel)).toBeVisible();
+    },
+  );
+}
 
 alertTest('tapping a notification opens its report', async ({ api, openAlertedPhone }) => {
   const phone = await openAlertedPhone(await api.createUser());

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Localization from 'expo-localization';
 import { discardOutboxItem, sendOutboxItem } from '@/services/outbox.service';
 import { getDraft } from '@/stores/draft.store';
 import { useOutboxStore } from '@/stores/outbox.store';
@@ -42,15 +41,12 @@ it('reminds of the municipality when emergency is switched on', async () => {
   expect(screen.getByText(/Please contact the municipality too/)).toBeOnTheScreen();
 });
 
-it("gives the alert radius in the device's measurement system", async () => {
-  const locale = { ...Localization.getLocales()[0], measurementSystem: 'us' };
-  const getLocales = jest.spyOn(Localization, 'getLocales').mockReturnValue([locale]);
+it('gives the alert radius in miles on a US device', async () => {
   await (await startFormTest()).openForm();
 
   await reachLocationStep();
 
   expect(screen.getByText('Volunteers within 3.1 mi are alerted')).toBeOnTheScreen();
-  getLocales.mockRestore();
 });
 
 it('sends one request when Send is pressed twice', async () => {
