@@ -61,7 +61,8 @@ describe('pins', () => {
 
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-        expect.stringMatching(/^New nearby: Emergency, Health, .+ away$/, { queue: true }),
+        expect.stringMatching(/^New nearby: Emergency, Health, .+ away$/),
+        { queue: true },
       ),
     );
   });
