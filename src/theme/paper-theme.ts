@@ -1,14 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme: importing it bundles the whole library.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fontFamilies, type Theme } from './tokens';
 
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.normal, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: tones.primary.text,
       error: tones.emergency.text,
       background: colors.background,
@@ -16,6 +17,8 @@ export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
       surfaceVariant: colors.surface,
       onSurface: colors.foreground,
       onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.muted,
       outline: colors.outline,
       inverseSurface: colors.foreground,
       inverseOnSurface: colors.background,
