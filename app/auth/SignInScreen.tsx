@@ -11,10 +11,12 @@ import { SignInHero } from '@/components/auth/SignInHero';
 import { PageTitle, ScrollScreen } from '@/components/layout';
 import { Button, ErrorBanner, FormTextField, Text } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { signIn } from '@/services/session.service';
 import { gradients } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation.types';
 import { signInSchema } from '@/utils/account-schemas';
+import { mergeClassNames } from '@/utils/class-names';
 
 /** From the bottom of the e-mail field to the bottom of the Sign in button. */
 const SUBMIT_BUTTON_DISTANCE = 210;
@@ -23,6 +25,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'account']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -34,7 +37,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       {isFocused && <StatusBar style="light" />}
       <ScrollScreen isFullBleed focusedFieldMargin={SUBMIT_BUTTON_DISTANCE}>
         <SignInHero />
-        <View className="-mt-7 grow gap-3 rounded-t-sheet bg-background px-6 pb-2 pt-6">
+        <View
+          className={mergeClassNames(
+            '-mt-7 grow gap-3 rounded-t-sheet bg-background pb-2 pt-6',
+            isLargeText ? 'px-4' : 'px-6',
+          )}
+        >
           <PageTitle title={t('signIn.title')} />
           <EmailField
             control={form.control}
@@ -59,7 +67,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             onPress={() =>
               navigation.navigate('ForgotPassword', { email: form.getValues('email') })
             }
-            className="-my-2 -mr-2 self-end px-2"
+            className="-my-2 self-end px-0"
           />
           <ErrorBanner error={error} />
           <Button label={t('signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Header, Screen } from '@/components/layout';
 import { PagedList } from '@/components/layout/PagedList';
@@ -28,15 +29,17 @@ export function ModerationScreen() {
         // The key keeps a recycled card from inheriting another case's state.
         renderItem={(item) => <CaseCard key={item.id} moderationCase={item} now={now} />}
         header={
-          <SegmentedControl<CaseFilter>
-            label={t('moderation.filter')}
-            options={[
-              { value: 'open', label: openLabel },
-              { value: 'resolved', label: t('moderation.resolved') },
-            ]}
-            value={filter}
-            onValueChange={setFilter}
-          />
+          <View className="pt-2">
+            <SegmentedControl<CaseFilter>
+              label={t('moderation.filter')}
+              options={[
+                { value: 'open', label: openLabel },
+                { value: 'resolved', label: t('moderation.resolved') },
+              ]}
+              value={filter}
+              onValueChange={setFilter}
+            />
+          </View>
         }
         skeleton={<CasesSkeleton />}
         empty={

@@ -96,6 +96,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
 
 function ReportButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={t('tabs.Report')}
@@ -103,7 +104,10 @@ function ReportButton({ onPress }: { onPress: () => void }) {
         playHaptic('selection');
         onPress();
       }}
-      className="items-center justify-end rounded-t-[32px] pb-1.5"
+      className={mergeClassNames(
+        'items-center justify-end rounded-t-[32px] pb-1.5',
+        isLargeText && 'px-3',
+      )}
     >
       <View
         className="rounded-full bg-background p-[3px]"

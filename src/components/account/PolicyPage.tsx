@@ -11,10 +11,7 @@ export function PolicyPage({ policy }: { policy: 'rules' | 'privacy' }) {
   const query = useAbout();
 
   return (
-    <ScrollScreen
-      header={<Header title={t(`about.${policy}`)} />}
-      contentClassName="gap-6 px-5 pt-3"
-    >
+    <ScrollScreen header={<Header title={t(`about.${policy}`)} />} contentClassName="gap-6 pt-3">
       <QueryState query={query} skeleton={<PolicySkeleton />}>
         {(about) =>
           about[policy].sections.map(({ heading, body }) => (

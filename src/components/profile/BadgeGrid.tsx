@@ -11,11 +11,13 @@ import { BadgeDialog } from './BadgeDialog';
 
 /** In points at font scale 1. In a narrower window, a third of the width breaks words. */
 const MIN_WIDTH_FOR_COLUMNS = 300;
+const MIN_WIDTH_FOR_EQUAL_COLUMNS = 360;
 
 export function BadgeGrid({ badges }: { badges: BadgeProgress[] }) {
   const { t } = useTranslation('community');
   const { width, fontScale } = useWindowDimensions();
   const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
+  const hasEqualColumns = width / fontScale >= MIN_WIDTH_FOR_EQUAL_COLUMNS;
   const [selectedBadge, setSelectedBadge] = useState<BadgeProgress>();
 
   return (
@@ -32,7 +34,7 @@ export function BadgeGrid({ badges }: { badges: BadgeProgress[] }) {
             onPress={() => setSelectedBadge(badge)}
             className={mergeClassNames(
               'items-center px-1 py-3',
-              hasColumns && 'min-w-[28%] shrink grow',
+              hasColumns && (hasEqualColumns ? 'flex-1' : 'min-w-[28%] shrink grow'),
             )}
           >
             <BadgeMedallion code={badge.code} isEarned={badge.earned_at !== null} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme, type Tone } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { mergeClassNames } from '@/utils/class-names';
@@ -32,6 +33,7 @@ export function Banner({
   className,
 }: BannerProps) {
   const { soft } = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join(' ') : undefined);
 
   return (
@@ -41,7 +43,7 @@ export function Banner({
       style={{ backgroundColor: soft }}
     >
       <View className="flex-row gap-2.5">
-        <Icon name={icon} size={18} tone={tone} />
+        {!isLargeText && <Icon name={icon} size={18} tone={tone} />}
         <Text variant="caption" className="flex-1">
           {title !== undefined && <Text variant="label">{title} </Text>}
           {message}

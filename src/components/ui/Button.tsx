@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargestText, useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { mergeClassNames } from '@/utils/class-names';
@@ -46,6 +46,7 @@ export function Button({
   const theme = useTheme();
   const { tone, className: variantClassName } = VARIANTS[variant];
   const isLargeText = useIsLargeText();
+  const isLargestText = useIsLargestText();
   const isSmall = size === 'small';
 
   return (
@@ -57,6 +58,7 @@ export function Button({
       className={mergeClassNames(
         'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         isSmall ? 'min-h-11 px-3' : 'min-h-[52px] px-4',
+        isLargestText && 'px-2',
         variantClassName,
         disabled && 'opacity-40',
         className,
@@ -66,7 +68,11 @@ export function Button({
       {icon && !isLoading && !isLargeText && (
         <Icon name={icon} tone={tone} size={isSmall ? 17 : 19} />
       )}
-      <Text variant={isSmall ? 'strong' : 'subheading'} tone={tone} className="text-center">
+      <Text
+        variant={isSmall ? 'strong' : 'subheading'}
+        tone={tone}
+        className={mergeClassNames('text-center', isLargestText && 'text-caption')}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { mergeClassNames } from '@/utils/class-names';
@@ -28,8 +29,15 @@ export function EmptyState({
   children,
   className,
 }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className={mergeClassNames('items-center gap-1.5 px-2 py-10', className)}>
+    <View
+      className={mergeClassNames(
+        'items-center gap-1.5',
+        isLargeText ? 'py-4' : 'px-4 py-10',
+        className,
+      )}
+    >
       <IconCircle icon={icon} tone={tone} size={64} />
       <Text role="heading" variant="heading" className="mt-2 max-w-full text-center">
         {title}
@@ -37,7 +45,9 @@ export function EmptyState({
       <Text tone="muted" className="max-w-full text-center">
         {message}
       </Text>
-      {action && <Button variant="tonal" className="mt-3 px-6" {...action} />}
+      {action && (
+        <Button variant="tonal" className={isLargeText ? 'mt-3' : 'mt-3 px-6'} {...action} />
+      )}
       {children}
     </View>
   );

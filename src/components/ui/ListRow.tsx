@@ -1,3 +1,4 @@
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { mergeClassNames } from '@/utils/class-names';
 
 import { Icon } from './Icon';
@@ -13,6 +14,7 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, spokenLabel, hasChevron, className, ...content }: ListRowProps) {
+  const isLargestText = useIsLargestText();
   return (
     <Touchable
       label={spokenLabel ?? content.title}
@@ -21,7 +23,7 @@ export function ListRow({ onPress, spokenLabel, hasChevron, className, ...conten
       className={mergeClassNames(ROW_CLASS_NAME, className)}
     >
       <RowContent {...content} />
-      {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {hasChevron && !isLargestText && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
   );
 }

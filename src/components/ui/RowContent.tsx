@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargestText, useIsLargeText } from '@/hooks/useIsLargeText';
 import type { IconName } from '@/types/icon.types';
+import { mergeClassNames } from '@/utils/class-names';
 
 import { Icon } from './Icon';
 import { Text, type ContentTone } from './Text';
@@ -25,12 +26,22 @@ export interface RowContentProps {
 export function RowContent({ title, subtitle, icon, leading, trailing, tone }: RowContentProps) {
   // Large text needs the width more than the decorative icon does.
   const isLargeText = useIsLargeText();
+  const isLargestText = useIsLargestText();
   return (
     <>
       {!isLargeText && (leading ?? (icon && <Icon name={icon} size={22} tone={tone} />))}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View
+        className={mergeClassNames(
+          'flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1',
+          isLargeText && 'py-2',
+        )}
+      >
         <View className="max-w-full">
-          <Text tone={tone} className={leading ? 'font-bold' : 'font-medium'}>
+          <Text
+            tone={tone}
+            variant={isLargestText ? 'caption' : 'body'}
+            className={leading ? 'font-bold' : 'font-medium'}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

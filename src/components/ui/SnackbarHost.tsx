@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { hideSnackbar, useOverlayStore, type SnackbarOptions } from '@/stores/overlay.store';
 import { radii } from '@/theme';
 
@@ -22,6 +23,7 @@ export function SnackbarHost() {
 
 function ActiveSnackbar({ message, action }: SnackbarOptions) {
   useAnnouncement(message);
+  const isLargestText = useIsLargestText();
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Snackbar
@@ -34,7 +36,9 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
       style={{ borderRadius: radii.control, marginHorizontal: 16 }}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text className="font-medium text-background">{message}</Text>
+        <Text variant={isLargestText ? 'caption' : 'body'} className="font-medium text-background">
+          {message}
+        </Text>
         {action && (
           <Touchable
             label={action.label}
@@ -44,7 +48,10 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
             }}
             className="-my-2.5 ml-auto min-h-11 min-w-11 max-w-full justify-center rounded-xl px-2"
           >
-            <Text variant="strong" className="text-background underline">
+            <Text
+              variant={isLargestText ? 'label' : 'strong'}
+              className="text-background underline"
+            >
               {action.label}
             </Text>
           </Touchable>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme, type Tone } from '@/theme';
 import { mergeClassNames } from '@/utils/class-names';
 
@@ -27,6 +28,7 @@ export function SwitchRow({
   ...content
 }: SwitchRowProps) {
   const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -43,7 +45,11 @@ export function SwitchRow({
     >
       <RowContent {...content} />
       <View
-        className="w-[50px] rounded-full p-[3px]"
+        // A row of large text can be taller than the screen, so the switch stays beside the title.
+        className={mergeClassNames(
+          'w-[50px] rounded-full p-[3px]',
+          isLargeText && 'mt-4 self-start',
+        )}
         style={{ backgroundColor: value ? tones[switchTone].fill : colors.outline }}
       >
         <Animated.View style={[{ alignSelf: 'flex-start' }, thumbStyle]}>

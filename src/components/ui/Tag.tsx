@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { useTheme, type Tone } from '@/theme';
 import type { IconName } from '@/types/icon.types';
 import { mergeClassNames } from '@/utils/class-names';
@@ -17,6 +18,7 @@ interface TagProps {
 
 export function Tag({ label, tone = 'neutral', icon, isSolid, className }: TagProps) {
   const { fill, soft } = useTheme().tones[tone];
+  const isLargestText = useIsLargestText();
   const contentTone = isSolid ? 'white' : tone;
   return (
     <View
@@ -26,7 +28,7 @@ export function Tag({ label, tone = 'neutral', icon, isSolid, className }: TagPr
       )}
       style={{ backgroundColor: isSolid ? fill : soft }}
     >
-      {icon && <Icon name={icon} size={13} tone={contentTone} />}
+      {icon && !isLargestText && <Icon name={icon} size={13} tone={contentTone} />}
       <Text variant="tag" tone={contentTone}>
         {label}
       </Text>

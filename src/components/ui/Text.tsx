@@ -1,10 +1,7 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import {
-  Text as NativeText,
-  useWindowDimensions,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { mergeClassNames } from '@/utils/class-names';
 
 // `shrink` lets text wrap inside a row instead of pushing its siblings off the screen.
@@ -45,8 +42,6 @@ export type TextProps = NativeTextProps & VariantProps<typeof getTextClassNames>
 export type ContentTone = NonNullable<TextProps['tone']>;
 
 const HEADING_VARIANTS: TextProps['variant'][] = ['display', 'title', 'heading'];
-/** From this scale on, one word of a heading is wider than a small screen. */
-const COMPACT_HEADING_FONT_SCALE = 2.5;
 
 export function Text({ variant, tone, className, ...props }: TextProps) {
   const TextComponent = HEADING_VARIANTS.includes(variant) ? HeadingText : NativeText;
@@ -60,7 +55,7 @@ export function Text({ variant, tone, className, ...props }: TextProps) {
 
 /** At the largest text sizes a heading scales from a smaller base, so that its words stay whole. */
 function HeadingText({ className, ...props }: NativeTextProps) {
-  const isCompact = useWindowDimensions().fontScale >= COMPACT_HEADING_FONT_SCALE;
+  const isCompact = useIsLargestText();
   return (
     <NativeText className={mergeClassNames(className, isCompact && 'text-large')} {...props} />
   );

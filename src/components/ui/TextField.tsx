@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii } from '@/theme';
+import { mergeClassNames } from '@/utils/class-names';
 import { countCharacters } from '@/utils/text';
 
 import { FieldError } from './FieldError';
@@ -31,12 +33,17 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
     <View>
-      {/* Paper's own label holds one line only, so this one floats over the outline instead. */}
-      <View aria-hidden className="z-10 -mb-[9px] mx-3 flex-row" pointerEvents="none">
+      {/* Paper's own label holds one line only. This one overlaps the outline, unless it is large. */}
+      <View
+        aria-hidden
+        className={mergeClassNames('z-10 flex-row', !isLargeText && '-mb-[9px] mx-3')}
+        pointerEvents="none"
+      >
         <Text variant="label" tone={error ? 'emergency' : 'muted'} className="bg-background px-1">
           {label}
         </Text>
@@ -101,5 +108,5 @@ const styles = StyleSheet.create({
   // `height: 'auto'` replaces Paper's fixed height, which clips large text.
   content: { height: 'auto', minHeight: 56, paddingTop: 14, paddingBottom: 14 },
   multiline: { minHeight: 124, paddingTop: 18, lineHeight: 23 },
-  password: { paddingRight: 52 },
+  password: { marginRight: 36 },
 });
