@@ -83,3 +83,9 @@ export function formatCountdown(durationMs: number): string {
   const seconds = Math.max(0, Math.ceil(durationMs / 1000));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Formats as "Last seen today · 2 sightings". Falsy entries of `details` are skipped. */
+export function formatDetails(details: (string | false | null | undefined)[]): string {
+  const text = details.filter(Boolean).join(' · ');
+  return text.charAt(0).toLocaleUpperCase(i18n.language) + text.slice(1);
+}

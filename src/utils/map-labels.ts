@@ -2,7 +2,7 @@ import { i18n } from '@/locales/i18n';
 import type { Cluster, Pin } from '@/types/api.types';
 import type { Coordinate } from '@/types/geo.types';
 import type { MapFilter } from '@/types/map.types';
-import { formatDistance, formatNumber } from './format';
+import { formatDetails, formatDistance, formatNumber } from './format';
 import { calculateDistanceMeters } from './geo';
 import type { MapTotals } from './map-items';
 import { getPinVariant } from './map-pins';
@@ -48,14 +48,11 @@ export function formatTotalsTitle(totals: MapTotals, filter: MapFilter): string 
 
 /** Formats as "1 emergency · 2 just helped · nearest first". */
 export function formatTotalsDetails({ emergency_count, helped_count }: MapTotals): string {
-  const details = [
+  return formatDetails([
     formatEmergencyCount(emergency_count),
     helped_count > 0 && i18n.t('map:summary.helped', createCountOptions(helped_count)),
     i18n.t('map:summary.order'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  return details.charAt(0).toLocaleUpperCase(i18n.language) + details.slice(1);
+  ]);
 }
 
 export function formatSpotTitle(totals: MapTotals): string {

@@ -13,6 +13,10 @@ interface LostPetCardProps {
   onPress?: () => void;
 }
 
+export function formatLostPetTitle({ name, species }: { name: string; species: string }): string {
+  return `${name} · ${species}`;
+}
+
 export function LostPetCard({ lostPet, distanceMeters, onPress }: LostPetCardProps) {
   const { t } = useTranslation();
   const now = useServerTime();
@@ -29,7 +33,7 @@ export function LostPetCard({ lostPet, distanceMeters, onPress }: LostPetCardPro
         </>
       }
       tagLabels={[t('lostPet'), !isActive && t(`status.${status}`)]}
-      title={`${lostPet.name}, ${lostPet.species}`}
+      title={formatLostPetTitle(lostPet)}
       details={[
         typeof distanceMeters === 'number' && formatDistance(distanceMeters),
         t('card.lastSeen', { age: formatAge(lostPet.observed_at, now) }),

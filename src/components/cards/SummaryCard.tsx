@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Photo, Text, TouchableCard, type PhotoSource } from '@/components/ui';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { mergeClassNames } from '@/utils/class-names';
+import { formatDetails } from '@/utils/format';
 
 /** Below this width the photo shrinks, so that two tags still fit on one line. */
 const NARROW_WINDOW_WIDTH = 360;
@@ -59,7 +60,7 @@ export function SummaryCard({
           {title}
         </Text>
         <Text variant="caption" tone="muted">
-          {details.filter(Boolean).join(' · ')}
+          {formatDetails(details)}
         </Text>
         {responderText !== undefined && (
           <View className="flex-row items-center gap-1">

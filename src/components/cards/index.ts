@@ -1,4 +1,4 @@
-export { LostPetCard } from './LostPetCard';
+export { formatLostPetTitle, LostPetCard } from './LostPetCard';
 export { ReportCard } from './ReportCard';
 export { SummaryCard } from './SummaryCard';
 export { EmergencyTag, LostPetTag, NEED_ICONS, NeedTag, StatusTag } from './tags';

@@ -40,7 +40,10 @@ export function EditLoader<Data>({
 
   if (record !== undefined && !isFinished) return children(record);
   return (
-    <ScrollScreen header={<FormHeader title={title} />}>
+    <ScrollScreen
+      header={<FormHeader title={title} />}
+      contentClassName={isFinished || error ? 'justify-center pb-20' : 'pt-3'}
+    >
       {isFinished && (
         <EmptyState
           icon="lock-closed"

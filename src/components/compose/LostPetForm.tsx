@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
-import { LostPetTag, SummaryCard } from '@/components/cards';
+import { formatLostPetTitle, LostPetTag, SummaryCard } from '@/components/cards';
 import { useDraftForm, type DraftForm } from '@/hooks/compose/useDraftForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
@@ -65,13 +65,12 @@ export function LostPetForm({
 function LostPetPreview({ form }: { form: DraftForm<LostPetValues> }) {
   const { t } = useTranslation('compose');
   const isOnline = useIsOnline();
-  const { name, species } = form.draft.values;
   return (
     <SummaryCard
       photo={form.photos.items[0]?.source}
       tags={<LostPetTag />}
       tagLabels={[]}
-      title={`${name}, ${species}`}
+      title={formatLostPetTitle(form.draft.values)}
       details={[t(isOnline ? 'lostPet.previewHint' : 'offlineHint')]}
     />
   );

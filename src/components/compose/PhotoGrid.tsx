@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, IconCircle, Photo, Text, Touchable } from '@/components/ui';
 import type { DraftPhoto, DraftPhotos } from '@/hooks/compose/useDraftPhotos';
+import { useIsShortScreen } from '@/hooks/compose/useIsShortScreen';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
 import { showActionSheet } from '@/stores/overlay.store';
 import { useTheme } from '@/theme';
@@ -10,7 +11,6 @@ import { mergeClassNames } from '@/utils/class-names';
 
 const ADD_TILE_CLASS_NAME =
   'items-center justify-center rounded-card border-2 border-dashed border-accent bg-primary-soft/50';
-const SHORT_SCREEN_HEIGHT = 640;
 const SLOT_INDEXES = Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => index);
 
 /** The first photo is large and the others share a row; `isCompact` puts all in one row. */
@@ -23,8 +23,14 @@ export function PhotoGrid({ photos, isCompact }: { photos: DraftPhotos; isCompac
     if (photo)
       return <PhotoTile key={photo.key} photo={photo} number={index + 1} className={className} />;
     if (index < usedSlotCount) return <EncodingTile key={index} className={className} />;
-    if (index === usedSlotCount)
-      return <AddTile key={index} photos={photos} className={className} />;
+    if (index === usedSlotCount) {
+      // The wrapper keeps the tile's border and padding out of the row's width distribution.
+      return (
+        <View key={index} className={className}>
+          <AddTile photos={photos} />
+        </View>
+      );
+    }
     return <View key={index} className={className} />;
   }
 
@@ -78,7 +84,7 @@ function EncodingTile({ className }: { className: string }) {
   );
 }
 
-function AddTile({ photos, className }: { photos: DraftPhotos; className: string }) {
+function AddTile({ photos }: { photos: DraftPhotos }) {
   const { t } = useTranslation('compose');
   const remainingText = t('photos.remaining', { count: photos.freeSlotCount });
 
@@ -100,7 +106,7 @@ function AddTile({ photos, className }: { photos: DraftPhotos; className: string
     <Touchable
       label={`${t('photos.add')}, ${remainingText}`}
       onPress={chooseSource}
-      className={mergeClassNames(ADD_TILE_CLASS_NAME, 'gap-1 p-1', className)}
+      className={mergeClassNames(ADD_TILE_CLASS_NAME, 'grow gap-1 p-1')}
     >
       <Icon name="add" size={26} tone="primary" />
       <Text variant="label" tone="primary" className="max-w-full text-center">
@@ -118,7 +124,7 @@ export function FirstPhotoTile({
   onPress: () => void;
 }) {
   const { t } = useTranslation('compose');
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <Touchable
       label={t(`photos.${source}.action`)}

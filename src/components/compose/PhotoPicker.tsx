@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAdapters } from '@/adapters';
 import { Banner, Button, ButtonRow } from '@/components/ui';
 import type { DraftPhotos, PhotoError } from '@/hooks/compose/useDraftPhotos';
+import { useIsShortScreen } from '@/hooks/compose/useIsShortScreen';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
 
 import { FirstPhotoTile, PhotoGrid } from './PhotoGrid';
@@ -22,6 +23,7 @@ export function PhotoPicker({
   mainSource = 'camera',
 }: PhotoPickerProps) {
   const { t } = useTranslation('compose');
+  const isShortScreen = useIsShortScreen();
   const isEmpty = photos.freeSlotCount === MAX_PHOTO_COUNT;
 
   // The buttons stay enabled at the limit, so that a press can say why nothing is added.
@@ -34,7 +36,7 @@ export function PhotoPicker({
           onPress={mainSource === 'camera' ? photos.takePhoto : photos.pickFromGallery}
         />
       )}
-      {!isEmpty && <PhotoGrid photos={photos} isCompact={isCompact} />}
+      {!isEmpty && <PhotoGrid photos={photos} isCompact={isCompact || isShortScreen} />}
       {photos.error && <PhotoErrorBanner error={photos.error} />}
       <ButtonRow>
         <Button

@@ -64,7 +64,7 @@ export function CameraLayout({ camera, step, isAiming, children }: CameraLayoutP
       >
         <SheetHandle />
         <ScrollView key={step} alwaysBounceVertical={false} className="grow-0">
-          <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
+          <View className="gap-3.5 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
             {children}
             {isLargeText && (
               <Text variant="caption" tone="muted">

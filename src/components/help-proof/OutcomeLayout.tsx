@@ -47,7 +47,7 @@ export function OutcomeLayout({
       <Gradient
         colors={[soft, colors.background]}
         end={{ x: 0, y: 1 }}
-        className="grow items-center justify-center gap-3 px-5 pb-8"
+        className="grow items-center justify-center gap-3 px-4 pb-8"
         style={{ paddingTop: insets.top + 16 }}
       >
         <View className="absolute left-4" style={{ top: insets.top + 8 }}>

@@ -32,27 +32,31 @@ export function CityPill({ cityName, streamState }: CityPillProps) {
     <Touchable
       label={[title, status && t(`status.${status}`), t('changeCity')].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CityPicker')}
-      className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded-[24px] border border-border bg-card px-3.5 py-1"
+      className={mergeClassNames(
+        'min-h-11 flex-row items-center gap-2.5 rounded-[24px] border border-border bg-card py-0.5 pr-3.5',
+        isLargeText ? 'pl-3.5' : 'pl-2',
+      )}
       style={{ boxShadow: shadows.floating }}
     >
-      <View className="max-w-full flex-row items-center gap-2.5">
-        {!isLargeText && (
-          <View className="-ml-1.5">
-            <IconCircle isSolid icon="paw" size={28} />
+      {!isLargeText && <IconCircle isSolid icon="paw" size={28} />}
+      <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="max-w-full">
+          {title}
+        </Text>
+        {status && (
+          <View className="max-w-full flex-row items-center gap-1.5">
+            <View
+              className={mergeClassNames(
+                'h-2 w-2 rounded-full',
+                STATUS_STYLES[status].dotClassName,
+              )}
+            />
+            <Text variant="tag" tone={STATUS_STYLES[status].tone}>
+              {t(`status.${status}`)}
+            </Text>
           </View>
         )}
-        <Text variant="strong">{title}</Text>
       </View>
-      {status && (
-        <View className="max-w-full flex-row items-center gap-1.5">
-          <View
-            className={mergeClassNames('h-2 w-2 rounded-full', STATUS_STYLES[status].dotClassName)}
-          />
-          <Text variant="tag" tone={STATUS_STYLES[status].tone}>
-            {t(`status.${status}`)}
-          </Text>
-        </View>
-      )}
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StaleDataBanner, Text } from '@/components/ui';
 import type { MapItemsState } from '@/hooks/map/useMapItems';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { refetchMap } from '@/services/map.service';
 import type { MapFilter } from '@/types/map.types';
 import { formatDateTime } from '@/utils/format';
@@ -17,8 +18,14 @@ interface MapListSummaryProps {
 
 export function MapListSummary({ list, filter, isSpot, action }: MapListSummaryProps) {
   const { t } = useTranslation('map');
+  const isLargeText = useIsLargeText();
   if (list.items.length === 0) return <View className="items-end px-4">{action}</View>;
 
+  const details = (
+    <Text variant="caption" tone="muted">
+      {formatTotalsDetails(list.totals)}
+    </Text>
+  );
   return (
     <View className="gap-2 px-4 pb-2">
       <View className="flex-row items-start gap-2">
@@ -26,12 +33,11 @@ export function MapListSummary({ list, filter, isSpot, action }: MapListSummaryP
           <Text role="heading" variant="heading">
             {isSpot ? formatSpotTitle(list.totals) : formatTotalsTitle(list.totals, filter)}
           </Text>
-          <Text variant="caption" tone="muted">
-            {formatTotalsDetails(list.totals)}
-          </Text>
+          {!isLargeText && details}
         </View>
         {action}
       </View>
+      {isLargeText && details}
       <StaleDataBanner
         error={list.error}
         onRetry={refetchMap}
