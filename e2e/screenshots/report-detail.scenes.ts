@@ -97,6 +97,8 @@ scene('report detail behind a notification', async ({ api, openPhone, capture })
   const phone = await openPhone(volunteer, { position: { lat: 10, lng: 10 } });
   const { page } = phone;
   const report = await owner.createReport();
+  // An app that is still starting would consume the tap that is meant for the next launch.
+  await expect(page.getByText(t('map:empty.reports'))).toBeVisible();
   await phone.setDevice(createLaunchTap(report));
   await phone.stallRequests(REPORT_REQUESTS);
   await phone.launchApp();

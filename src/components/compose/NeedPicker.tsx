@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { NEED_ICONS } from '@/components/cards';
 import { FieldError, Icon, IconCircle, Text, Touchable } from '@/components/ui';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargestText, useIsLargeText } from '@/hooks/useIsLargeText';
 import { NEED_TYPES } from '@/stores/stored.schemas';
 import { useTheme } from '@/theme';
 import type { Need } from '@/types/api.types';
@@ -23,6 +23,7 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
   const { t } = useTranslation(['compose', 'common']);
   const { colors, tones } = useTheme();
   const isLargeText = useIsLargeText();
+  const isLargestText = useIsLargestText();
   const { width, fontScale } = useWindowDimensions();
   const tileWidthClassName = width / fontScale < MIN_EQUAL_TILES_WIDTH ? 'grow' : 'flex-1';
 
@@ -57,13 +58,15 @@ export function NeedPicker({ value, error, onChange }: NeedPickerProps) {
                 backgroundColor: isSelected ? tones[need].soft : colors.card,
               }}
             >
-              <IconCircle icon={NEED_ICONS[need]} tone={need} size={48} isSolid={isSelected} />
+              {!isLargestText && (
+                <IconCircle icon={NEED_ICONS[need]} tone={need} size={48} isSolid={isSelected} />
+              )}
               <Text variant="label" className={isLargeText ? 'flex-1' : 'max-w-full text-center'}>
                 {t(`common:need.${need}`)}
               </Text>
               {isSelected && (
-                <View className="absolute right-1.5 top-1.5">
-                  <Icon name="checkmark-circle" size={18} tone={need} />
+                <View className="absolute right-1 top-1">
+                  <Icon name="checkmark-circle" size={16} tone={need} />
                 </View>
               )}
             </Touchable>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
@@ -12,12 +13,16 @@ export function NoteComposer({ reportId }: { reportId: string }) {
   const { t } = useTranslation(['report', 'common']);
   const { colors, tones } = useTheme();
   const { text, setText, sendNote, canSend, isSending, errorMessage } = useNoteForm(reportId);
+  const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(text);
   const hasCounter = characterCount >= COUNTER_THRESHOLD;
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-end gap-1 rounded-[26px] bg-surface p-1">
+      <View
+        className="flex-row items-end gap-1 rounded-[26px] border-2 bg-surface p-0.5"
+        style={{ borderColor: isFocused ? tones.primary.text : colors.surface }}
+      >
         <TextInput
           multiline
           aria-label={t('notes.add')}
@@ -29,7 +34,9 @@ export function NoteComposer({ reportId }: { reportId: string }) {
           value={text}
           onChangeText={setText}
           className="max-h-48 min-h-11 min-w-0 flex-1 rounded-[22px] px-3 py-[11px] font-normal text-body"
-          style={{ color: colors.foreground }}
+          style={{ color: colors.foreground, outlineStyle: 'solid', outlineWidth: 0 }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
         />
         {isSending ? (
           <View className="h-11 w-11 items-center justify-center">

@@ -23,6 +23,7 @@ export function useFormSteps<Values extends DraftValues>(
   const isPreparingRef = useRef(false);
   const stepIndex = Math.min(draft.step, stepKinds.length - 1);
   const hasPhoto = photos.items.length + photos.encodingCount > 0;
+  const hasFieldError = Object.keys(fields.formState.errors).length > 0;
 
   function showStep(index: number): void {
     Keyboard.dismiss();
@@ -72,8 +73,10 @@ export function useFormSteps<Values extends DraftValues>(
     setIsPreparing(false);
   }
 
-  function findMissingInput(): 'photos' | 'location' | null {
+  function findMissingInput(): StepKind | null {
     if (invalidKind === 'photos' && !hasPhoto) return 'photos';
+    // The invalid field may be scrolled out of view.
+    if (invalidKind === 'fields' && hasFieldError) return 'fields';
     if (invalidKind === 'location' && !draft.position) return 'location';
     return null;
   }
