@@ -31,6 +31,16 @@ it('shows the errors of a missing need and a short description', async () => {
   expect(screen.getByText('Use at least 10 characters.')).toBeOnTheScreen();
 });
 
+it('points to the invalid fields from the bottom bar', async () => {
+  await (await startFormTest()).openForm();
+  await pressControl('Camera');
+  await pressControl('Next');
+
+  await pressControl('Next');
+
+  expect(screen.getByText('Check the marked fields.')).toBeOnTheScreen();
+});
+
 it('reminds of the municipality when emergency is switched on', async () => {
   await (await startFormTest()).openForm();
   await pressControl('Camera');

@@ -65,12 +65,13 @@ export function LostPetForm({
 function LostPetPreview({ form }: { form: DraftForm<LostPetValues> }) {
   const { t } = useTranslation('compose');
   const isOnline = useIsOnline();
+  const { name = '', species = '' } = form.draft.values;
   return (
     <SummaryCard
       photo={form.photos.items[0]?.source}
       tags={<LostPetTag />}
       tagLabels={[]}
-      title={formatLostPetTitle(form.draft.values)}
+      title={formatLostPetTitle({ name, species })}
       details={[t(isOnline ? 'lostPet.previewHint' : 'offlineHint')]}
     />
   );
