@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { EmergencyTag, LostPetTag, NeedTag, SummaryCard } from '@/components/cards';
+import {
+  EmergencyTag,
+  formatLostPetTitle,
+  LostPetTag,
+  NeedTag,
+  SummaryCard,
+} from '@/components/cards';
 import { Tag } from '@/components/ui';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getPhotoUri } from '@/services/photo.service';
@@ -7,7 +13,7 @@ import type { OutboxContent, OutboxItem } from '@/stores/outbox.schemas';
 import { formatAge } from '@/utils/format';
 
 export function getContentTitle({ kind, payload }: OutboxContent): string {
-  if (kind === 'lost_pet') return `${payload.name}, ${payload.species}`;
+  if (kind === 'lost_pet') return formatLostPetTitle(payload);
   return kind === 'report' ? payload.description : payload.note;
 }
 
