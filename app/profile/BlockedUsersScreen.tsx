@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '@/components/layout';
@@ -7,7 +8,8 @@ import { EmptyState, Text } from '@/components/ui';
 import { useBlockedUsers } from '@/hooks/community/useBlockedUsers';
 
 export function BlockedUsersScreen() {
-  const { t } = useTranslation('safety');
+  const { t } = useTranslation(['safety', 'account']);
+  const navigation = useNavigation();
   const list = useBlockedUsers();
 
   return (
@@ -17,13 +19,23 @@ export function BlockedUsersScreen() {
         list={list}
         // The key keeps a recycled row from inheriting another user's pending request.
         renderItem={(block) => <BlockedUserRow key={block.id} block={block} />}
-        header={Boolean(list.items?.length) && <Text tone="muted">{t('blocks.message')}</Text>}
+        header={
+          Boolean(list.items?.length) && (
+            <Text tone="muted" className="pt-2">
+              {t('blocks.message')}
+            </Text>
+          )
+        }
         skeletonLeading="avatar"
         empty={
           <EmptyState
             icon="people"
             title={t('blocks.emptyTitle')}
             message={t('blocks.emptyMessage')}
+            action={{
+              label: t('account:about.rules'),
+              onPress: () => navigation.navigate('CommunityRules'),
+            }}
           />
         }
       />

@@ -1,6 +1,15 @@
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/utils/class-names';
@@ -39,18 +48,27 @@ export function ScrollScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   const isHeaderPinned = headerHeight <= maxPinnedHeight;
   const isFooterPinned = footerHeight <= maxPinnedHeight;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const shouldRevealFooter = useRef(false);
+
+  // An error message can unpin a visible footer, which would move both out of view.
+  function handleFooterLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (shouldRevealFooter.current) scrollViewRef.current?.scrollToEnd({ animated: false });
+    shouldRevealFooter.current =
+      isFooterPinned && footerHeight > 0 && layout.height > maxPinnedHeight;
+    setFooterHeight(layout.height);
+  }
 
   const measuredHeader = (
     <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
   );
-  const measuredFooter = (
-    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
-  );
+  const measuredFooter = <View onLayout={handleFooterLayout}>{footer}</View>;
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: isFullBleed ? 0 : insets.top }}>
       {isHeaderPinned && measuredHeader}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(isFooterPinned ? footerHeight : 0) + focusedFieldMargin}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}

@@ -15,9 +15,11 @@ export function BlockedUserRow({ block }: { block: Block }) {
   const name = block.first_name;
 
   return (
-    <Card className={mergeClassNames('gap-3 p-3', !isLargeText && 'flex-row items-center')}>
+    <Card
+      className={mergeClassNames('gap-3 p-3', !isLargeText && 'flex-row flex-wrap items-center')}
+    >
       {!isLargeText && <Avatar name={name} size={40} />}
-      <View accessible className={isLargeText ? undefined : 'flex-1'}>
+      <View accessible className={isLargeText ? undefined : 'grow basis-24'}>
         <Text variant="strong" className="max-w-full self-start">
           {name}
         </Text>
@@ -28,6 +30,7 @@ export function BlockedUserRow({ block }: { block: Block }) {
       <Button
         size="small"
         variant="tonal"
+        className={isLargeText ? undefined : 'ml-auto'}
         label={t('blocks.unblock')}
         spokenLabel={t('blocks.unblockUser', { name })}
         isLoading={isUnblocking}

@@ -7,6 +7,7 @@ import { SvgBackdrop } from '@/components/artwork/SvgBackdrop';
 import { BottomBar, ScrollScreen } from '@/components/layout';
 import { Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/theme';
 
 const STEP_COUNT = 2;
@@ -31,12 +32,14 @@ export function OnboardingStep({
 }: OnboardingStepProps) {
   const { t } = useTranslation('onboarding');
   const theme = useTheme();
+  // Pinned buttons would cover the explanation that the user should read first.
+  const hasInlineActions = useIsLargeText();
   const stepLabel = t('step', { step, total: STEP_COUNT });
   useAnnouncement(`${stepLabel}. ${title}`);
 
   return (
     <ScrollScreen
-      footer={<BottomBar className="gap-1 border-t-0">{actions}</BottomBar>}
+      footer={!hasInlineActions && <BottomBar className="gap-1 border-t-0">{actions}</BottomBar>}
       contentClassName="gap-4 pb-2 pt-4"
     >
       <View
@@ -59,6 +62,7 @@ export function OnboardingStep({
         </Text>
       </View>
       {children}
+      {hasInlineActions && <View className="gap-1">{actions}</View>}
     </ScrollScreen>
   );
 }

@@ -1,7 +1,13 @@
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { mergeClassNames } from '@/utils/class-names';
 
 import { Icon } from './Icon';
-import { ROW_CLASS_NAME, RowContent, type RowContentProps } from './RowContent';
+import {
+  ROW_CLASS_NAME,
+  RowContent,
+  STACKED_ROW_CLASS_NAME,
+  type RowContentProps,
+} from './RowContent';
 import { Touchable } from './Touchable';
 
 const INDICATOR_ICONS = {
@@ -17,6 +23,7 @@ interface ChoiceRowProps extends RowContentProps {
 }
 
 export function ChoiceRow({ role, isChecked, onPress, className, ...content }: ChoiceRowProps) {
+  const isLargestText = useIsLargestText();
   return (
     <Touchable
       role={role}
@@ -24,7 +31,11 @@ export function ChoiceRow({ role, isChecked, onPress, className, ...content }: C
       accessibilityHint={content.subtitle}
       aria-checked={isChecked}
       onPress={onPress}
-      className={mergeClassNames(ROW_CLASS_NAME, className)}
+      className={mergeClassNames(
+        ROW_CLASS_NAME,
+        isLargestText && STACKED_ROW_CLASS_NAME,
+        className,
+      )}
     >
       <RowContent {...content} />
       <Icon

@@ -11,6 +11,9 @@ import { Text, type ContentTone } from './Text';
 export const ROW_CLASS_NAME =
   'min-h-[52px] flex-row items-center gap-3 rounded-control px-3.5 py-2';
 
+/** At the largest text sizes, moves a row's switch or indicator above the full-width title. */
+export const STACKED_ROW_CLASS_NAME = 'flex-wrap-reverse gap-y-0 pt-4';
+
 export interface RowContentProps {
   title: string;
   subtitle?: string;
@@ -32,7 +35,8 @@ export function RowContent({ title, subtitle, icon, leading, trailing, tone }: R
       {!isLargeText && (leading ?? (icon && <Icon name={icon} size={22} tone={tone} />))}
       <View
         className={mergeClassNames(
-          'flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1',
+          'flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1',
+          isLargestText ? 'w-full' : 'flex-1',
           isLargeText && 'py-2',
         )}
       >

@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Clears the tab bar's raised button and the bottom bar. */
+/** Clears the tab bar's raised button and the bottom bar. The largest text needs that space. */
 const BOTTOM_OFFSET = 80;
 
 /** Renders the message that `showSnackbar` sets. */
@@ -32,7 +32,7 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
       accessibilityLiveRegion="none"
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={hideSnackbar}
-      wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+      wrapperStyle={{ bottom: (isLargestText ? 0 : BOTTOM_OFFSET) + keyboardHeight }}
       style={{ borderRadius: radii.control, marginHorizontal: 16 }}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargestText } from '@/hooks/useIsLargeText';
 import { useTheme, type Tone } from '@/theme';
 import { mergeClassNames } from '@/utils/class-names';
 
-import { ROW_CLASS_NAME, RowContent, type RowContentProps } from './RowContent';
+import {
+  ROW_CLASS_NAME,
+  RowContent,
+  STACKED_ROW_CLASS_NAME,
+  type RowContentProps,
+} from './RowContent';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -28,7 +33,7 @@ export function SwitchRow({
   ...content
 }: SwitchRowProps) {
   const { colors, tones } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isLargestText = useIsLargestText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -41,15 +46,16 @@ export function SwitchRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onValueChange(!value)}
-      className={mergeClassNames(ROW_CLASS_NAME, disabled && 'opacity-40', className)}
+      className={mergeClassNames(
+        ROW_CLASS_NAME,
+        isLargestText && STACKED_ROW_CLASS_NAME,
+        disabled && 'opacity-40',
+        className,
+      )}
     >
       <RowContent {...content} />
       <View
-        // A row of large text can be taller than the screen, so the switch stays beside the title.
-        className={mergeClassNames(
-          'w-[50px] rounded-full p-[3px]',
-          isLargeText && 'mt-4 self-start',
-        )}
+        className="w-[50px] rounded-full p-[3px]"
         style={{ backgroundColor: value ? tones[switchTone].fill : colors.outline }}
       >
         <Animated.View style={[{ alignSelf: 'flex-start' }, thumbStyle]}>

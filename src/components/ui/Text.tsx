@@ -56,7 +56,5 @@ export function Text({ variant, tone, className, ...props }: TextProps) {
 /** At the largest text sizes a heading scales from a smaller base, so that its words stay whole. */
 function HeadingText({ className, ...props }: NativeTextProps) {
   const isCompact = useIsLargestText();
-  return (
-    <NativeText className={mergeClassNames(className, isCompact && 'text-large')} {...props} />
-  );
+  return <NativeText className={mergeClassNames(className, isCompact && 'text-body')} {...props} />;
 }
