@@ -4,8 +4,8 @@ import { openTab, sceneWithoutMap as scene, stubResponse } from '../support/comm
 scene('crash and restart', async ({ api, openPhone, capture }) => {
   const phone = await openPhone(await api.createUser());
   const { page } = phone;
-  // A null row throws while the leaderboard renders.
-  await stubResponse(phone, '/leaderboard', { items: [null], me: null, next_cursor: null });
+  // `items: null` throws while the leaderboard renders.
+  await stubResponse(phone, '/leaderboard', { items: null, me: null, next_cursor: null });
   await openTab(page, 'Leaderboard');
   await expect(page.getByRole('heading', { name: t('crash.title') })).toBeVisible();
   await capture(phone, 'crash');
