@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, IconCircle, Photo, Text, Touchable } from '@/components/ui';
 import type { DraftPhoto, DraftPhotos } from '@/hooks/compose/useDraftPhotos';
 import { useIsShortScreen } from '@/hooks/compose/useIsShortScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MAX_PHOTO_COUNT } from '@/services/draft.service';
 import { showActionSheet } from '@/stores/overlay.store';
 import { useTheme } from '@/theme';
@@ -86,6 +87,7 @@ function EncodingTile({ className }: { className: string }) {
 
 function AddTile({ photos }: { photos: DraftPhotos }) {
   const { t } = useTranslation('compose');
+  const isLargeText = useIsLargeText();
   const remainingText = t('photos.remaining', { count: photos.freeSlotCount });
 
   function chooseSource(): void {
@@ -109,9 +111,11 @@ function AddTile({ photos }: { photos: DraftPhotos }) {
       className={mergeClassNames(ADD_TILE_CLASS_NAME, 'grow gap-1 p-1')}
     >
       <Icon name="add" size={26} tone="primary" />
-      <Text variant="label" tone="primary" className="max-w-full text-center">
-        {remainingText}
-      </Text>
+      {!isLargeText && (
+        <Text variant="label" tone="primary" className="max-w-full text-center">
+          {remainingText}
+        </Text>
+      )}
     </Touchable>
   );
 }

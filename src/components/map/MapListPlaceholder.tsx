@@ -34,7 +34,7 @@ export function MapListPlaceholder({ list, filter, hasArea }: MapListPlaceholder
   const { isGranted } = useLocationPermission();
   const { alertsOn, alertRadiusMeters } = usePreferences();
   // The bottom padding clears the tab bar's raised button.
-  const messageClassName = useIsLargeText() ? 'pb-8 pt-1' : 'px-9 pb-8 pt-1';
+  const messageClassName = useIsLargeText() ? 'px-4 pb-8 pt-1' : 'px-9 pb-8 pt-1';
 
   if (!hasArea) {
     const reason = isGranted ? 'locating' : 'noLocation';
