@@ -2,7 +2,6 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const PRODUCTION_FILES = ['index.ts', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
-const TEST_FILES = ['**/*.test.{js,ts,tsx}'];
 
 /** Directories that each layer must not import from. Imports point one way only. */
 const FORBIDDEN_IMPORTS_BY_LAYER = {
@@ -55,7 +54,6 @@ module.exports = defineConfig([
   },
   {
     files: PRODUCTION_FILES,
-    ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': [
         'error',

@@ -17,7 +17,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/dev'],
+    roots: ['<rootDir>/test', '<rootDir>/dev'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/dev/testing/library-mocks.js',
