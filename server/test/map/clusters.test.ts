@@ -41,6 +41,13 @@ describe('clusters', () => {
     expect(await getMarkers()).toMatchObject({ clusters: [], itemCount: 150 });
   });
 
+  it('counts a report once on each edge of a wide bbox and of its strips', async () => {
+    const rows = [-60, -57, -54, -51].flatMap((lng) => Array(40).fill({ lng }));
+    await insertReports(server, owner, rows);
+
+    expect((await getMarkers('-60,-35,-51,-34')).itemCount).toBe(160);
+  });
+
   it('returns 151 reports on one coordinate as one cluster there', async () => {
     await insertReports(server, owner, Array(151).fill({}));
 

@@ -6,7 +6,7 @@ import { PLAN_EACH_CALL } from '../../db/prepared-pool.js';
 import type { Need } from '../../http/common.schemas.js';
 import { isNotBlockedBy } from '../visibility/visibility.js';
 import { splitAtAntimeridian, type Bbox } from './bbox.js';
-import type { CellGroup } from './cluster-grid.js';
+import type { CellGroup, Strip } from './cluster-grid.js';
 import type { MapLayer } from './map-layers.js';
 import type { MapItemKind, MapItemList } from './map.schemas.js';
 
@@ -85,11 +85,13 @@ export function listUnclusteredPins(
   return serializePins(database, selected, selection.maxCount);
 }
 
+/** Groups the matches within `strip`. */
 export async function listCellGroups(
   database: Database,
   layer: MapLayer,
   filter: MapFilter,
   cellSize: number,
+  strip: Strip,
 ): Promise<CellGroup[]> {
   // The offsets make the values non-negative, and keep a subnormal coordinate from underflowing.
   const { rows } = await sql<CellGroup>`
@@ -98,6 +100,7 @@ export async function listCellGroups(
       ${IS_OPEN_EMERGENCY} AS is_emergency,
       count(*)::integer AS count, sum(lat) AS lat_sum, sum(lng) AS lng_sum
     FROM (${selectMatches(layer, filter, isInRanges)}) AS match
+    WHERE lng >= ${strip.startLng} AND lng < ${strip.endLng}
     GROUP BY 1, 2, 3
   `.execute(database);
   return rows;

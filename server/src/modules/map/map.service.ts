@@ -6,7 +6,7 @@ import { SerializedJson } from '../../http/route.js';
 import { listLostPetCards } from '../lost-pets/lost-pet-cards.js';
 import { listReportCards } from '../reports/report-cards.js';
 import type { Bbox } from './bbox.js';
-import { calculateCellSize, layOutClusters } from './cluster-grid.js';
+import { calculateCellSize, layOutClusters, splitIntoStrips } from './cluster-grid.js';
 import { lostPetLayer, reportLayer, type MapLayer } from './map-layers.js';
 import {
   listCellGroups,
@@ -37,8 +37,10 @@ export async function listMarkers(
   if (allPins.count <= layer.maxMarkerCount) return serializeMarkers(allPins.json, []);
 
   const cellSize = calculateCellSize(bbox);
-  const groups = await listCellGroups(database, layer, filter, cellSize);
-  const layout = layOutClusters(groups, cellSize, layer.maxMarkerCount);
+  const groupsByStrip = await Promise.all(
+    splitIntoStrips(bbox).map((strip) => listCellGroups(database, layer, filter, cellSize, strip)),
+  );
+  const layout = layOutClusters(groupsByStrip.flat(), cellSize, layer.maxMarkerCount);
   const clusters = layout.clusters.filter((cluster) => cluster.count > 1);
   const pins = await listUnclusteredPins(database, layer, filter, {
     // The centroid of a single item is its exact position.
