@@ -48,6 +48,13 @@ describe('clusters', () => {
     expect((await getMarkers('-60,-35,-51,-34')).itemCount).toBe(160);
   });
 
+  it("joins the clusters on both sides of a cell's edge", async () => {
+    const rows = [-56.1251, -56.1249].flatMap((lng) => Array(80).fill({ lng }));
+    await insertReports(server, owner, rows);
+
+    expect((await getMarkers()).clusters).toMatchObject([{ count: 160 }]);
+  });
+
   it('returns 151 reports on one coordinate as one cluster there', async () => {
     await insertReports(server, owner, Array(151).fill({}));
 

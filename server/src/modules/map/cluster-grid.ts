@@ -3,6 +3,8 @@ import type { Cluster } from './map.schemas.js';
 
 /** A viewport spans at most this many cells along each axis, and at least half as many. */
 const MAX_CELLS_PER_AXIS = 8;
+/** About the width of a cluster's badge on a phone. */
+const MIN_CLUSTER_DISTANCE_CELLS = 0.5;
 /** About 1 m; bounds the cell indexes for a bbox without extent. */
 const MIN_CELL_SIZE_DEGREES = 2 ** -17;
 /** A bbox that is at least this wide holds enough items to repay several queries. */
@@ -79,10 +81,30 @@ function mergeCells(groups: CellGroup[], cellSize: number, scale: number): Clust
   });
 }
 
+/** Items on both sides of a cell's edge give two clusters at almost one spot; this joins them. */
+function joinNeighbors(clusters: Cluster[], minDistanceDegrees: number): Cluster[] {
+  const joinedClusters: Cluster[] = [];
+  for (const cluster of clusters.toSorted(
+    (a, b) => b.count - a.count || a.id.localeCompare(b.id),
+  )) {
+    const neighbor = joinedClusters.find(
+      ({ lat, lng }) => Math.hypot(lat - cluster.lat, lng - cluster.lng) < minDistanceDegrees,
+    );
+    if (neighbor) {
+      neighbor.count += cluster.count;
+      neighbor.emergency_count += cluster.emergency_count;
+    } else {
+      joinedClusters.push({ ...cluster });
+    }
+  }
+  return joinedClusters;
+}
+
 /** The finest merge with at most `maxCount` clusters, or else the coarsest. */
 function mergeToFit(groups: CellGroup[], cellSize: number, maxCount: number): Cluster[] {
   for (let scale = 1; ; scale *= 2) {
-    const clusters = mergeCells(groups, cellSize, scale);
+    const minDistanceDegrees = cellSize * scale * MIN_CLUSTER_DISTANCE_CELLS;
+    const clusters = joinNeighbors(mergeCells(groups, cellSize, scale), minDistanceDegrees);
     if (clusters.length <= maxCount || scale >= MAX_CELLS_PER_AXIS) return clusters;
   }
 }
