@@ -121,7 +121,7 @@ test('"On my way" disappears from an open report after 60 minutes', async ({
   const phone = await openPhone(await api.createUser());
   await phone.openFromMap(report.description);
   await getButton(phone.page, 'On my way').click();
-  await expect(phone.page.getByText('You are on the way')).toBeVisible();
+  await expect(phone.page.getByText('You are on the way', { exact: true })).toBeVisible();
 
   await advanceTime(60 * 60_000);
 
