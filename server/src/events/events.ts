@@ -11,7 +11,7 @@ export interface ItemChangedEvent {
   kind: MapItemKind;
   id: string;
   ownerId: string;
-  /** The item's position and, after a move, its previous one. */
+  /** The item's position and, after a move, its previous one. Empty to reach no map stream. */
   positions: Coordinate[];
   /** `null` when the item is not on the map. */
   pin: Pin | null;

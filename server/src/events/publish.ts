@@ -30,6 +30,22 @@ async function createItemEvents(
   }));
 }
 
+/**
+ * Keeps the items' rows unchanged until commit, and returns their ids. It skips a row that another
+ * transaction is writing: waiting could deadlock, and that transaction publishes the pin itself.
+ */
+async function tryLockItems(
+  transaction: Database,
+  layer: MapLayer,
+  ids: readonly string[],
+  now: Date,
+): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM (${layer.selectRows(now)}) AS item WHERE id = ANY(${ids}) FOR SHARE SKIP LOCKED
+  `.execute(transaction);
+  return new Set(rows.map((row) => row.id));
+}
+
 function createChangePublisher(layer: MapLayer) {
   return async (
     context: Pick<AppContext, 'clock'>,
@@ -37,12 +53,19 @@ function createChangePublisher(layer: MapLayer) {
     ids: readonly string[],
     previousPosition?: Coordinate,
   ): Promise<void> => {
-    const events = await createItemEvents(transaction, layer, ids, context.clock.now());
+    const now = context.clock.now();
+    const lockedIds = await tryLockItems(transaction, layer, ids, now);
+    const events = await createItemEvents(transaction, layer, ids, now);
     if (previousPosition) {
       const { lat, lng } = previousPosition;
       for (const event of events) event.positions.push({ lat, lng });
     }
-    await publishEvents(transaction, events);
+    await publishEvents(
+      transaction,
+      events.map((event) =>
+        lockedIds.has(event.id) ? event : { ...event, positions: [], pin: null },
+      ),
+    );
   };
 }
 
