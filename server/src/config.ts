@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error.js';
 
@@ -20,7 +22,8 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  MEDIA_DIRECTORY: z.string().default('media'),
+  // Outside the working directory, which an upgrade replaces.
+  MEDIA_DIRECTORY: z.string().default(() => join(homedir(), '.local/share/pawflare/media')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   SUPPORT_EMAIL: z.email().optional(),
   LEADERBOARD_TIME_ZONE: z.string().refine(isTimeZone, 'must be an IANA time zone').default('UTC'),

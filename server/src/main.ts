@@ -3,7 +3,7 @@ import { systemClock } from './clock.js';
 import { parseConfig } from './config.js';
 import { createContext } from './context.js';
 import { assertDatabaseReady } from './db/readiness.js';
-import { createDiskMediaStore } from './gateways/disk-media-store.js';
+import { createDiskMediaStore, prepareMediaDirectory } from './gateways/disk-media-store.js';
 import { createS3MediaStore } from './gateways/s3-media-store.js';
 import { createSmtpMailer } from './gateways/smtp-mailer.js';
 import { createLogger } from './logger.js';
@@ -14,6 +14,7 @@ async function main(): Promise<void> {
   const config = parseConfig(process.env);
   await assertDatabaseReady(config.databaseUrl);
   const { s3, mediaDirectory, smtpUrl, supportEmail } = config;
+  if (!s3) await prepareMediaDirectory(mediaDirectory);
   const context = await createContext({
     config,
     clock: systemClock,

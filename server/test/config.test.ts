@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { expect, test } from 'vitest';
 import { parseConfig } from '../src/config.js';
 
@@ -30,6 +31,12 @@ test('requires an explicit endpoint and credentials with a bucket', () => {
 test('requires a sender address with SMTP_URL', () => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, SMTP_URL: 'smtp://localhost' })).toThrow(
     'SUPPORT_EMAIL',
+  );
+});
+
+test('stores photos under the home directory by default, which outlives an upgrade', () => {
+  expect(parseConfig(REQUIRED_VARIABLES).mediaDirectory).toBe(
+    `${homedir()}/.local/share/pawflare/media`,
   );
 });
 

@@ -20,6 +20,12 @@ describe('start', () => {
     expect(exit).toEqual({ code: 1, stderr: expect.stringContaining('JWT_SECRET: is required') });
   });
 
+  test('fails when MEDIA_DIRECTORY cannot be created', async () => {
+    const exit = await deployment.spawnProcess({ MEDIA_DIRECTORY: 'package.json/media' }).exit;
+
+    expect(exit).toEqual({ code: 1, stderr: expect.stringContaining('MEDIA_DIRECTORY') });
+  });
+
   test('fails with the name of a pending migration', async () => {
     const databaseUrl = createTemporaryDatabaseUrl('test');
     await createDatabaseIfMissing(databaseUrl);
