@@ -53,7 +53,7 @@ export async function createContext(dependencies: Dependencies): Promise<AppCont
     accessTokens: createAccessTokenCodec(config.jwtSecret, clock),
     loadSessionUser: createSessionUserLoader(pool),
     eventBus,
-    streamHub: new StreamHub({ database, eventBus, logger }),
+    streamHub: new StreamHub({ database, eventBus, clock, logger }),
     pushGateway: dependencies.pushGateway ?? createStreamPushGateway(database),
   };
 }

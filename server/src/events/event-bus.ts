@@ -10,7 +10,6 @@ const RESPONSE_TIMEOUT_MS = 5000;
 export type BusEvent = PublishedEvent | { type: 'resync' };
 
 export interface EventBus {
-  readonly isConnected: boolean;
   subscribe(listener: (event: BusEvent) => void): void;
   stop(): Promise<void>;
 }
@@ -87,9 +86,6 @@ export async function startEventBus(dependencies: {
   }, HEALTH_CHECK_INTERVAL_MS);
 
   return {
-    get isConnected() {
-      return connectedClient !== undefined;
-    },
     subscribe(listener) {
       listeners.push(listener);
     },

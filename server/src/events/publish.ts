@@ -88,7 +88,7 @@ export const publishLostPetChanges = createChangePublisher(lostPetLayer);
 export const publishReportRemovals = createRemovalPublisher(reportLayer);
 export const publishLostPetRemovals = createRemovalPublisher(lostPetLayer);
 
-/** Call after a change to the user's blocks, suspension, role or sessions. */
+/** Call after a change to the user's blocks, suspension or sessions. */
 export async function publishAccountChange(transaction: Database, userId: string): Promise<void> {
   await publishEvents(transaction, [{ type: 'account_changed', userId }]);
 }

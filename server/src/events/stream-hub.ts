@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+import { MINUTE_MS, type Clock } from '../clock.js';
 import type { Database } from '../db/database.js';
 import { ProblemError } from '../http/problem.js';
 import type { Logger } from '../logger.js';
@@ -8,7 +9,9 @@ import { createFrame, endEventStream, startEventStream, writeFrame } from './sse
 import { createFrameSelector, type StreamTopic } from './stream-topics.js';
 import { loadBlockedIdsBySession } from './stream-viewers.js';
 
-export const MAX_STREAMS_PER_USER = 10;
+const MAX_STREAMS_PER_USER = 10;
+/** A younger stream is taken to be in use; replacing it would only make its client reconnect. */
+const MIN_REPLACEABLE_AGE_MS = MINUTE_MS;
 
 const RESYNC_FRAME = createFrame('resync');
 
@@ -21,6 +24,7 @@ interface Stream {
   response: ServerResponse;
   viewer: Viewer;
   topic: StreamTopic;
+  openedAtMs: number;
   /** `null` while the blocks are loading. Item events are dropped then; `resync` replaces them. */
   blockedIds: string[] | null;
   /** Identifies the latest load, so that a slower, older one cannot overwrite it. */
@@ -35,7 +39,12 @@ export class StreamHub {
   private isClosed = false;
 
   constructor(
-    private readonly dependencies: { database: Database; eventBus: EventBus; logger: Logger },
+    private readonly dependencies: {
+      database: Database;
+      eventBus: EventBus;
+      clock: Clock;
+      logger: Logger;
+    },
   ) {
     dependencies.eventBus.subscribe((event) => {
       this.handleEvent(event);
@@ -47,13 +56,10 @@ export class StreamHub {
     if (this.isClosed) throw new ProblemError('service_unavailable', 'the server is stopping');
     // A client that left during authentication emits no further 'close' event.
     if (response.destroyed) return;
+    const openedAtMs = this.dependencies.clock.now().getTime();
+    this.enforceStreamLimit(viewer, openedAtMs);
+    const stream: Stream = { response, viewer, topic, openedAtMs, blockedIds: null, loadId: 0 };
     const userStreams = this.streamsByUserId.get(viewer.id) ?? new Set();
-    if (userStreams.size >= MAX_STREAMS_PER_USER) {
-      throw new ProblemError('rate_limited', `more than ${MAX_STREAMS_PER_USER} open streams`, {
-        retryAfterSeconds: 15,
-      });
-    }
-    const stream: Stream = { response, viewer, topic, blockedIds: null, loadId: 0 };
     this.streamsByUserId.set(viewer.id, userStreams.add(stream));
     if (topic.type !== 'notifications') this.itemStreams.add(stream);
     response.on('close', () => {
@@ -65,6 +71,23 @@ export class StreamHub {
   closeAll(): void {
     this.isClosed = true;
     for (const stream of this.listStreams()) this.closeStream(stream);
+  }
+
+  /**
+   * A phone that changes networks leaves half-open connections, which TCP reports only after many
+   * minutes. At the limit, a new stream therefore replaces the oldest one of its session.
+   */
+  private enforceStreamLimit(viewer: Viewer, nowMs: number): void {
+    const streams = this.listStreams(viewer.id);
+    if (streams.length < MAX_STREAMS_PER_USER) return;
+    const oldestStream = streams.find((stream) => stream.viewer.sessionId === viewer.sessionId);
+    if (!oldestStream || nowMs - oldestStream.openedAtMs < MIN_REPLACEABLE_AGE_MS) {
+      throw new ProblemError('rate_limited', `more than ${MAX_STREAMS_PER_USER} open streams`, {
+        retryAfterSeconds: 15,
+      });
+    }
+    this.removeStream(oldestStream);
+    oldestStream.response.destroy();
   }
 
   private listStreams(userId?: string): Stream[] {

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { MINUTE_MS } from '../../src/clock.js';
 import { publishAccountChange } from '../../src/events/publish.js';
+import { createSession } from '../../src/modules/auth/sessions.service.js';
 import { openEventStream } from '../support/event-stream.js';
 import { CITY_BBOX, postReport } from '../support/reports.js';
 import { startTestServer } from '../support/test-server.js';
@@ -90,6 +92,25 @@ describe('the stream limit', () => {
     const response = await viewer.get('/notifications/stream').expect(429);
 
     expect(response.headers).toHaveProperty('retry-after');
+  });
+
+  it("replaces the session's oldest stream once that is a minute old", async () => {
+    await openStreams(9);
+    server.clock.advance(MINUTE_MS);
+
+    const newStream = await openEventStream(server, viewer, STREAM_PATH);
+
+    expect(newStream.status).toBe(200);
+    await stream.closed;
+  });
+
+  it("does not replace a stream of the user's other session", async () => {
+    await openStreams(9);
+    server.clock.advance(MINUTE_MS);
+    const session = await createSession(server.context, server.database, viewer.id);
+    const otherPhone = { createAccessToken: () => server.context.accessTokens.sign(session) };
+
+    expect((await openEventStream(server, otherPhone, STREAM_PATH)).status).toBe(429);
   });
 
   it('applies per user', async () => {
