@@ -9,6 +9,8 @@ export interface Job<TPayload = unknown> {
   name: string;
   /** The first run included. Attempt n + 1 follows e^n seconds after attempt n. */
   maxAttempts?: number;
+  /** Jobs with the same name here run one at a time, which leaves the other workers free. */
+  queueName?: string;
   run(context: AppContext, payload: TPayload): Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export async function enqueueJob<TPayload>(
     SELECT FROM graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
+      queue_name => ${job.queueName ?? null}::text,
       max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS}::integer
     )
   `.execute(database);

@@ -5,6 +5,8 @@ import { enqueueJob } from '../../src/jobs/job.js';
 import { releaseAbandonedJobs } from '../../src/jobs/queue-maintenance.js';
 import { startJobWorker } from '../../src/jobs/worker.js';
 import { sendResetCodeJob } from '../../src/modules/passwords/passwords.jobs.js';
+import { registerDevice } from '../support/devices.js';
+import { postReport } from '../support/reports.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser } from '../support/test-user.js';
 
@@ -27,7 +29,8 @@ const setLock = (workerId, age) =>
 
 async function startBlockedJob() {
   let finishJob;
-  const send = vi.fn(() => new Promise((resolve) => (finishJob = resolve)));
+  const delivery = new Promise((resolve) => (finishJob = resolve));
+  const send = vi.fn(() => delivery);
   const worker = await startJobWorker({ ...server.context, mailer: { send } });
   onTestFinished(async () => {
     finishJob();
@@ -86,4 +89,14 @@ test('keeps the lock of a connected worker', async () => {
   await releaseAbandonedJobs(server.database);
 
   expect(await findMailJob()).toMatchObject({ locked_by: expect.any(String), attempts: 1 });
+});
+
+test('sends an alert while the mail server is stalled', async () => {
+  await startBlockedJob();
+  for (let index = 0; index < 4; index++) await enqueueMail();
+  await registerDevice(await createTestUser(server));
+
+  await postReport(await createTestUser(server));
+
+  await expect.poll(() => server.pushGateway.sends, { timeout: 10_000 }).toHaveLength(1);
 });

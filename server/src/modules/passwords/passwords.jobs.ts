@@ -8,6 +8,7 @@ import { createResetMail } from './reset-mail.js';
 export const sendResetCodeJob = defineJob<{ userId: string | null; language: Language }>({
   name: 'send_reset_code',
   maxAttempts: 5,
+  queueName: 'mail',
   async run(context, { userId, language }) {
     const account = userId && (await findAccount(context.database, userId));
     if (!account || !context.mailer) return;
