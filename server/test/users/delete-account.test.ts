@@ -180,3 +180,17 @@ test("does not deadlock with a concurrent claim on the user's report", async () 
 
   expect(await Promise.all([claimStatus, deletionStatus])).toEqual([201, 204]);
 });
+
+test("does not deadlock with a concurrent approval of the user's claim", async () => {
+  const [user, owner] = [await createTestUser(server), await createTestUser(server)];
+  const claim = await createClaim(user, await createReport(owner), 'owner_request');
+  const unlockResponders = await lockTable(server.database, 'responders');
+  const approvalStatus = owner.post(`/claims/${claim.id}/approve`).then(({ status }) => status);
+  await waitForBlockedQueries(server.database, 1);
+  const deletionStatus = user.delete('/me').then(({ status }) => status);
+  await waitForBlockedQueries(server.database, 2);
+
+  await unlockResponders();
+
+  expect(await Promise.all([approvalStatus, deletionStatus])).toEqual([200, 204]);
+});

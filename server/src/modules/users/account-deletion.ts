@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { publishAccountDeletion } from '../../events/publish.js';
 
@@ -7,15 +8,16 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    // A write to a report or notice locks it before its owner; the reverse order would deadlock.
-    for (const tableName of ['reports', 'lost_pets'] as const) {
-      await transaction
-        .selectFrom(tableName)
-        .select('id')
-        .where('owner_id', '=', userId)
-        .forNoKeyUpdate()
-        .execute();
-    }
+    // Other writes lock an item before its owner or helper; the reverse order would deadlock.
+    await sql`
+      SELECT FROM reports WHERE id IN (
+        SELECT id FROM reports WHERE owner_id = ${userId}
+        UNION SELECT report_id FROM help_claims WHERE helper_id = ${userId})
+      ORDER BY id FOR NO KEY UPDATE
+    `.execute(transaction);
+    await sql`SELECT FROM lost_pets WHERE owner_id = ${userId} FOR NO KEY UPDATE`.execute(
+      transaction,
+    );
     // The lock makes the user's concurrent writes finish first or fail, so none escapes the events.
     await transaction
       .selectFrom('users')
