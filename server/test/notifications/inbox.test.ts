@@ -153,6 +153,15 @@ describe('GET /notifications', () => {
     expect((await getInbox()).items[0].is_stale).toBe(true);
   });
 
+  it("removes a withdrawn report's description from its alert", async () => {
+    await notifyRecipient({ type: 'report_nearby' });
+    expect((await getInbox()).items[0].body).not.toBe('');
+
+    await actor.post(`/reports/${reportId}/withdraw`).expect(200);
+
+    expect((await getInbox()).items[0].body).toBe('');
+  });
+
   it('leaves out the notifications of a hidden report', async () => {
     await notifyRecipient();
     await hideReport();

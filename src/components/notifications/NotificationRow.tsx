@@ -38,9 +38,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           </Text>
           {isUnread && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-accent" />}
         </View>
-        <Text variant="caption" tone={isUnread ? 'default' : 'muted'}>
-          {body}
-        </Text>
+        {body !== '' && (
+          <Text variant="caption" tone={isUnread ? 'default' : 'muted'}>
+            {body}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
           {details.join(' · ')}
         </Text>

@@ -1,7 +1,9 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.js';
-import { deriveReportStatus, isLostPetOnMap } from '../visibility/visibility.js';
+import { deriveReportStatus, isLostPetOnMap, isReportOnMap } from '../visibility/visibility.js';
 import { ALERT_TYPES, type NotificationType, type PushData } from './notifications.schemas.js';
+
+const IS_ALERT = sql<SqlBool>`events.type IN (${sql.join(ALERT_TYPES.map((type) => sql.lit(type)))})`;
 
 /**
  * Events with the current content of their subjects. Text is never stored in an event, so an edit
@@ -30,14 +32,13 @@ export function selectNotificationEvents(database: Database, now: Date) {
       sql<string>`coalesce(events.report_id, events.lost_pet_id, events.moderation_case_id)`.as(
         'subject_id',
       ),
-      sql<
-        string | null
-      >`coalesce(notes.body, sightings.note, reports.description, lost_pets.description)`.as(
-        'text',
-      ),
+      // An alert's recipients may read its item only while that is on the map.
+      sql<string | null>`CASE WHEN NOT ${IS_ALERT} OR ${isReportOnMap(now)} OR ${isLostPetOnMap()}
+        THEN coalesce(notes.body, sightings.note, reports.description, lost_pets.description)
+        END`.as('text'),
       sql<number | null>`coalesce(reports.lat, lost_pets.lat)`.as('lat'),
       sql<number | null>`coalesce(reports.lng, lost_pets.lng)`.as('lng'),
-      sql<boolean>`events.type IN (${sql.join(ALERT_TYPES.map((type) => sql.lit(type)))})
+      sql<boolean>`${IS_ALERT}
         AND (${deriveReportStatus(now)} = 'open' OR ${isLostPetOnMap()}) IS NOT TRUE`.as(
         'is_stale',
       ),

@@ -21,7 +21,7 @@ export function createExcerpt(text: string): string {
 }
 
 export function createMessage(event: NotificationEvent, language: Language): PushMessage {
-  // A value is NULL only for the types whose text does not use it.
+  // A value is NULL for the types that do not use it, and `text` also for an item off the map.
   const [title, body] = TEXTS_BY_LANGUAGE[language][event.type]({
     actorName: event.actor_name ?? '',
     petName: event.pet_name ?? '',

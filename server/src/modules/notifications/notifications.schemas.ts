@@ -33,7 +33,7 @@ export const notificationTypeSchema = z
   .meta({ id: 'NotificationType' });
 
 /** The `data` argument of `PushGateway.send`. `id` is also the id of the inbox row. */
-export const pushDataSchema = z
+const pushDataSchema = z
   .object({
     id: uuidSchema,
     type: notificationTypeSchema,
