@@ -20,9 +20,9 @@ export function ReportAbuseScreen({ navigation, route }: RootScreenProps<'Report
   const form = useForm({ resolver: zodResolver(flagFormSchema), defaultValues: { comment: '' } });
   const reason = useController({ control: form.control, name: 'reason' });
   const { submitForm, isSubmitting, error } = useFormSubmit(form, async (values) => {
-    await createFlag({ target_type: targetType, target_id: targetId, ...values });
+    const receipt = await createFlag({ target_type: targetType, target_id: targetId, ...values });
     playHaptic('send');
-    showSnackbar(t('flag.success'));
+    showSnackbar(t(receipt.is_reviewed ? 'flag.alreadyReviewed' : 'flag.success'));
     if (navigation.isFocused()) navigation.goBack();
   });
   useDiscardGuard(Boolean(form.formState.dirtyFields.comment) && !isSubmitting);

@@ -5,9 +5,10 @@ import { requestApi } from './api';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
 
-export async function createFlag(body: CreateFlagRequest): Promise<void> {
-  await requestApi('post', '/flags', { body });
+export async function createFlag(body: CreateFlagRequest) {
+  const receipt = await requestApi('post', '/flags', { body });
   void queryClient.invalidateQueries({ queryKey: queryKeys.flags });
+  return receipt;
 }
 
 export async function blockUser(userId: string): Promise<void> {

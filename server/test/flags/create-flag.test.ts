@@ -50,6 +50,18 @@ describe('POST /flags', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 200, 201]);
   });
 
+  it('returns is_reviewed for a repeated flag only after its case is resolved', async () => {
+    const { body: receipt } = await flagReport();
+    expect((await flagReport()).body.is_reviewed).toBe(false);
+
+    await community.moderator
+      .post(`/flags/${receipt.id}/resolve`)
+      .send({ action: 'dismiss' })
+      .expect(200);
+
+    expect((await flagReport()).body.is_reviewed).toBe(true);
+  });
+
   it('groups concurrent flags of several users in one case', async () => {
     const flaggers = await Promise.all([1, 2, 3].map(() => createTestUser(server)));
     await Promise.all(flaggers.map((flagger) => flagReport(flagger).expect(201)));

@@ -37,6 +37,14 @@ it('sends the reason and the comment, then goes back', async () => {
   ]);
 });
 
+it('promises no new review for a flag that was already reviewed', async () => {
+  api.handle('post', '/flags', () => ({ id: 'case-1', is_reviewed: true }));
+
+  await submitFlag({ reason: 'Spam' });
+
+  expect(await screen.findByText(/a moderator has reviewed it/)).toBeOnTheScreen();
+});
+
 it('omits a blank comment', async () => {
   await submitFlag({ reason: 'False report', comment: '  ' });
 

@@ -10,7 +10,7 @@ export function findCaseFlaggedBy(database: Database, flaggerId: string, targetI
   return database
     .selectFrom('abuse_flags')
     .innerJoin('moderation_cases', 'moderation_cases.id', 'abuse_flags.case_id')
-    .select(['moderation_cases.id', 'moderation_cases.due_at'])
+    .select(['moderation_cases.id', 'moderation_cases.due_at', 'moderation_cases.state'])
     .where('abuse_flags.flagger_id', '=', flaggerId)
     .where('abuse_flags.target_id', '=', targetId)
     .executeTakeFirst();
@@ -25,7 +25,7 @@ export function upsertOpenCase(transaction: Database, newCase: Insertable<Modera
       // DO NOTHING would return no row for the existing case.
       conflict.column('target_id').where('state', '=', 'open').doUpdateSet({ state: 'open' }),
     )
-    .returning(['id', 'due_at'])
+    .returning(['id', 'due_at', 'state'])
     .executeTakeFirstOrThrow();
 }
 

@@ -49,7 +49,11 @@ const createFlagRequestSchema = z
   })
   .meta({ id: 'CreateFlagRequest' });
 
-const flagReceiptSchema = z.object({ id: uuidSchema, due_at: timestampSchema });
+const flagReceiptSchema = z.object({
+  id: uuidSchema,
+  due_at: timestampSchema,
+  is_reviewed: z.boolean().describe("True when the caller's earlier flag has been resolved"),
+});
 
 export const createFlagOperation = defineOperation({
   operationId: 'createFlag',

@@ -68,8 +68,8 @@ export function createFlag(context: AppContext, flaggerId: string, request: Crea
     // A repeated request waits here, and then finds the first one's flag.
     await lockUser(transaction, flaggerId);
     const earlierCase = await findCaseFlaggedBy(transaction, flaggerId, request.target_id);
-    const { id, due_at } =
+    const { id, due_at, state } =
       earlierCase ?? (await addFlagToCase(context, transaction, flaggerId, request));
-    return { isNew: !earlierCase, id, due_at: due_at.toISOString() };
+    return { isNew: !earlierCase, id, due_at: due_at.toISOString(), is_reviewed: state !== 'open' };
   });
 }
