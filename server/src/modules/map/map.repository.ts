@@ -36,7 +36,7 @@ function isInRanges({ west, south, east, north }: Bbox) {
 }
 
 /** One index-only scan per box; an OR of two boxes would have to read the table. */
-function selectMatches(layer: MapLayer, filter: MapFilter, isInside = isInBox) {
+export function selectMatches(layer: MapLayer, filter: MapFilter, isInside = isInBox) {
   const { viewerId, now, bbox, need } = filter;
   const scans = splitAtAntimeridian(bbox).map(
     (box) => sql`

@@ -16,7 +16,7 @@ import { bboxSchema } from './bbox.js';
 
 const itemKindSchema = z.enum(['report', 'lost_pet']).meta({ id: 'MapItemKind' });
 
-export const pinSchema = z
+const pinSchema = z
   .object({
     id: uuidSchema,
     kind: itemKindSchema,
