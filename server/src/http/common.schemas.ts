@@ -47,6 +47,7 @@ export function createListSchema<TItem extends z.ZodType>(itemSchema: TItem) {
 /** Lowercased, so that it compares equal to the ids that PostgreSQL returns. */
 export const uuidSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
+export const observedAtSchema = z.iso.datetime({ offset: true }).optional();
 export const countSchema = z.int().min(0);
 export const idParamsSchema = z.object({ id: uuidSchema });
 export const cursorQuerySchema = z.object({ cursor: z.string().max(200).optional() });

@@ -1,10 +1,6 @@
 import { z } from 'zod';
+import type { Coordinate } from '../../db/geography.js';
 import { RowError } from '../import.types.js';
-
-export interface Position {
-  lat: number;
-  lng: number;
-}
 
 /** What GeoJSON features and Overpass elements have in common. */
 export interface JsonFeature {
@@ -12,7 +8,7 @@ export interface JsonFeature {
   id?: string;
   properties: Record<string, unknown>;
   /** Returns the vertices of the geometry. Throws RowError when it is malformed or incomplete. */
-  readPositions: () => Position[];
+  readPositions: () => Coordinate[];
 }
 
 export const propertiesSchema = z.record(z.string(), z.unknown());
@@ -21,7 +17,7 @@ export const propertiesSchema = z.record(z.string(), z.unknown());
 const MAX_SPAN_DEGREES = 1;
 
 /** Returns the centre of the bounding box, as Overpass does for `out center`. */
-export function calculateCenter(positions: readonly Position[]): Position {
+export function calculateCenter(positions: readonly Coordinate[]): Coordinate {
   if (positions.length === 0) throw new RowError('geometry has no coordinates');
   return {
     lat: calculateMidpoint(positions.map(({ lat }) => lat)),

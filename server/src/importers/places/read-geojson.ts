@@ -1,11 +1,7 @@
 import { z } from 'zod';
+import type { Coordinate } from '../../db/geography.js';
 import { ImportError, RowError } from '../import.types.js';
-import {
-  describeFirstIssue,
-  propertiesSchema,
-  type JsonFeature,
-  type Position,
-} from './json-features.js';
+import { describeFirstIssue, propertiesSchema, type JsonFeature } from './json-features.js';
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -38,7 +34,7 @@ export function readGeoJsonFeatures(json: unknown): JsonFeature[] {
   }));
 }
 
-function readGeometry(value: unknown): Position[] {
+function readGeometry(value: unknown): Coordinate[] {
   const { data: geometry } = geometrySchema.safeParse(value);
   if (!geometry) throw new RowError('geometry is missing');
   return 'geometries' in geometry
@@ -47,7 +43,7 @@ function readGeometry(value: unknown): Position[] {
 }
 
 /** Reads a position, or positions nested to any depth (lines, rings, polygons). */
-function readCoordinates(coordinates: unknown[]): Position[] {
+function readCoordinates(coordinates: unknown[]): Coordinate[] {
   if (coordinates.every((item) => Array.isArray(item))) return coordinates.flatMap(readCoordinates);
   const [lng, lat] = coordinates;
   if (typeof lng !== 'number' || typeof lat !== 'number') {

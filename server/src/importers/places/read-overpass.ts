@@ -1,11 +1,7 @@
 import { z } from 'zod';
+import type { Coordinate } from '../../db/geography.js';
 import { ImportError, RowError } from '../import.types.js';
-import {
-  describeFirstIssue,
-  propertiesSchema,
-  type JsonFeature,
-  type Position,
-} from './json-features.js';
+import { describeFirstIssue, propertiesSchema, type JsonFeature } from './json-features.js';
 
 const pointSchema = z.object({ lat: z.number(), lon: z.number() });
 
@@ -68,7 +64,7 @@ function listReferencedIds({ nodes = [], members = [] }: OverpassElement): strin
 function readPositions(
   element: OverpassElement,
   elementsById: ReadonlyMap<string, OverpassElement>,
-): Position[] {
+): Coordinate[] {
   const { lat, lon, center, bounds, geometry } = element;
   if (lat !== undefined && lon !== undefined) return [{ lat, lng: lon }];
   if (center) return [{ lat: center.lat, lng: center.lon }];

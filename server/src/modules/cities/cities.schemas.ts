@@ -7,7 +7,7 @@ import {
 } from '../../http/common.schemas.js';
 import { defineOperation } from '../../http/operation.js';
 
-export const citySchema = z
+const citySchema = z
   .object({ id: z.int(), name: z.string(), country_code: z.string(), ...positionShape })
   .meta({ id: 'City' });
 

@@ -15,7 +15,8 @@ function selectCases(database: Database) {
   return database
     .selectFrom('moderation_cases as cases')
     .innerJoin('users as authors', 'authors.id', 'cases.author_id')
-    .selectAll('cases')
+    .select(['cases.id', 'target_type', 'target_id', 'target_text', 'author_id', 'state'])
+    .select(['cases.created_at', 'due_at'])
     .select((eb) => [
       'authors.first_name',
       'authors.last_name',

@@ -14,7 +14,16 @@ function selectReadableLostPets(database: Database, viewerId: string) {
   return database
     .selectFrom('lost_pets')
     .innerJoin('users', 'users.id', 'lost_pets.owner_id')
-    .selectAll('lost_pets')
+    .select(['lost_pets.id', 'owner_id', 'name', 'species', 'description', 'contact_note'])
+    .select([
+      'lat',
+      'lng',
+      'status',
+      'was_found',
+      'observed_at',
+      'lost_pets.created_at',
+      'edited_at',
+    ])
     .select([
       'first_name',
       sightingCount.as('sighting_count'),

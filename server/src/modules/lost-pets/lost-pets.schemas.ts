@@ -5,6 +5,7 @@ import {
   createTextSchema,
   cursorQuerySchema,
   idParamsSchema,
+  observedAtSchema,
   positionShape,
   publicUserSchema,
   timestampSchema,
@@ -32,7 +33,7 @@ export const lostPetCardSchema = z
   })
   .meta({ id: 'LostPetCard' });
 
-export const lostPetSchema = z
+const lostPetSchema = z
   .object({ ...lostPetCardSchema.shape, contact_note: z.string() })
   .meta({ id: 'LostPet' });
 
@@ -54,7 +55,7 @@ export const createLostPetOperation = defineOperation({
   body: lostPetContentSchema
     .extend({
       client_uuid: uuidSchema,
-      observed_at: z.iso.datetime({ offset: true }).optional(),
+      observed_at: observedAtSchema,
     })
     .meta({ id: 'CreateLostPetRequest' }),
   responses: { 200: lostPetSchema, 201: lostPetSchema },

@@ -10,7 +10,7 @@ import {
 } from '../../http/common.schemas.js';
 import { defineOperation } from '../../http/operation.js';
 
-export const noteSchema = z
+const noteSchema = z
   .object({
     id: uuidSchema,
     report_id: uuidSchema,

@@ -9,7 +9,7 @@ import { defineOperation } from '../../http/operation.js';
 
 export const PLACE_KINDS = ['vet', 'shelter'] as const;
 
-export const placeSchema = z
+const placeSchema = z
   .object({
     id: z.string(),
     kind: z.enum(PLACE_KINDS),

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '../../clock.js';
 import { ProblemError } from '../../http/problem.js';
 
-export const MAX_READS_PER_MINUTE = 600;
+const MAX_READS_PER_MINUTE = 600;
 
 /** Counts one read by the user, and throws `rate_limited` past the limit. */
 export type ReadLimiter = (userId: string) => void;

@@ -1,10 +1,7 @@
-import { sql, type Selectable } from 'kysely';
-import type { Reports } from '../../db/database.generated.js';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { deriveReportStatus, isReportReadable } from '../visibility/visibility.js';
-
-export type ReportRow = Selectable<Reports>;
 
 export function createReportNotFoundProblem(reportId: string): ProblemError {
   return new ProblemError('not_found', `report ${reportId} does not exist or is not visible`);
@@ -17,18 +14,17 @@ export async function requireReport(
   viewerId: string,
   now: Date,
   { lock = false }: { lock?: boolean } = {},
-): Promise<ReportRow> {
+) {
   const row = await database
     .selectFrom('reports')
-    .selectAll()
-    .select(deriveReportStatus(now).as('derived_status'))
+    .select(['id', 'owner_id', 'lat', 'lng', 'is_emergency', 'was_emergency'])
+    .select(deriveReportStatus(now).as('status'))
     .where('id', '=', reportId)
     .where(isReportReadable(viewerId, now))
     .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
   if (!row) throw createReportNotFoundProblem(reportId);
-  const { derived_status: status, ...report } = row;
-  return { ...report, status };
+  return row;
 }
 
 /** The owner, note authors and claimants of the row in `reports`, as the column `user_id`. */

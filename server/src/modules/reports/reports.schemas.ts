@@ -6,6 +6,7 @@ import {
   cursorQuerySchema,
   idParamsSchema,
   needSchema,
+  observedAtSchema,
   positionShape,
   publicUserSchema,
   timestampSchema,
@@ -67,7 +68,7 @@ export const createReportOperation = defineOperation({
   body: reportContentSchema
     .extend({
       client_uuid: uuidSchema,
-      observed_at: z.iso.datetime({ offset: true }).optional(),
+      observed_at: observedAtSchema,
     })
     .meta({ id: 'CreateReportRequest' }),
   responses: { 200: reportSchema, 201: reportSchema },

@@ -10,13 +10,10 @@ import { alertNearbyUsers } from '../notifications/notify.js';
 import { awardPoints } from '../points/points.service.js';
 import { consumeRateLimit } from '../rate-limits/rate-limits.service.js';
 import { assertReportOwner, assertReportStatus } from '../report-lifecycle/report-guards.js';
+import { lockReport, updateReportRow } from '../report-lifecycle/report-transitions.js';
 import { clampObservedAt } from './observed-at.js';
 import { createReportCard, selectReportCards } from './report-cards.js';
-import {
-  createReportNotFoundProblem,
-  requireReport,
-  selectFollowers,
-} from './reports.repository.js';
+import { createReportNotFoundProblem, selectFollowers } from './reports.repository.js';
 import type { CreateReportRequest, Report, UpdateReportRequest } from './reports.schemas.js';
 
 async function findReport(
@@ -110,22 +107,18 @@ export async function updateReport(
   const { storage_keys: storageKeys, ...changes } = request;
   await context.database.transaction().execute(async (transaction) => {
     const now = context.clock.now();
-    const report = await requireReport(transaction, reportId, userId, now, { lock: true });
+    const report = await lockReport(context, transaction, reportId, userId);
     assertReportOwner(report, userId);
     assertReportStatus(report, ['open']);
     if (Object.keys(request).length === 0) return;
 
     const isFirstEmergency = changes.is_emergency === true && !report.was_emergency;
-    await transaction
-      .updateTable('reports')
-      .set({
-        ...changes,
-        was_emergency: report.was_emergency || isFirstEmergency,
-        edited_at: now,
-        last_activity_at: now,
-      })
-      .where('id', '=', reportId)
-      .execute();
+    await updateReportRow(transaction, reportId, {
+      ...changes,
+      was_emergency: report.was_emergency || isFirstEmergency,
+      edited_at: now,
+      last_activity_at: now,
+    });
     if (storageKeys) {
       await replacePhotos(transaction, {
         parentType: 'report',

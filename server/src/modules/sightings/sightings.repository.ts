@@ -11,7 +11,8 @@ function selectReadableSightings(database: Database, viewerId: string) {
     .selectFrom('sightings')
     .innerJoin('lost_pets', 'lost_pets.id', 'sightings.lost_pet_id')
     .innerJoin('users', 'users.id', 'sightings.reporter_id')
-    .selectAll('sightings')
+    .select(['sightings.id', 'lost_pet_id', 'reporter_id', 'sightings.lat', 'sightings.lng'])
+    .select(['note', 'sightings.observed_at', 'sightings.created_at'])
     .select(['first_name', selectPhotos('sighting').as('photos')])
     .where(isSightingReadable(viewerId));
 }

@@ -3,6 +3,7 @@ import {
   createListSchema,
   createTextSchema,
   cursorQuerySchema,
+  observedAtSchema,
   positionShape,
   publicUserSchema,
   timestampSchema,
@@ -11,7 +12,7 @@ import {
 import { defineOperation } from '../../http/operation.js';
 import { createStorageKeysSchema, photoSchema } from '../media/media.schemas.js';
 
-export const sightingSchema = z
+const sightingSchema = z
   .object({
     id: uuidSchema,
     lost_pet_id: uuidSchema,
@@ -47,7 +48,7 @@ export const createSightingOperation = defineOperation({
       ...positionShape,
       note: createTextSchema(1, 300),
       storage_keys: createStorageKeysSchema(0).default([]),
-      observed_at: z.iso.datetime({ offset: true }).optional(),
+      observed_at: observedAtSchema,
     })
     .meta({ id: 'CreateSightingRequest' }),
   responses: { 200: sightingSchema, 201: sightingSchema },
