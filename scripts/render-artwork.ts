@@ -1,9 +1,10 @@
 // Renders the PNG files in assets/ from the app's SVG drawings. Run with `npm run generate:artwork`.
 import sharp from 'sharp';
 
+import type { PinVariant } from '@/adapters';
 import { drawGlyph, wrapInSvg } from '@/components/artwork/glyphs';
 import { drawLogo } from '@/components/artwork/logo-svg';
-import { drawPin, PIN_CANVAS, PIN_GLYPHS, type PinVariant } from '@/components/artwork/pin-svg';
+import { drawPinShapes, getPinFrame, PIN_GLYPHS } from '@/components/artwork/pin-svg';
 import { gradients, WHITE } from '@/theme/tokens';
 
 const PIN_SCALE_SUFFIXES = { '': 1, '@2x': 2, '@3x': 3 };
@@ -45,10 +46,13 @@ async function renderArtwork(): Promise<void> {
   await rasterizeSvg(wrapInSvg(24, paw), 96).toFile('assets/notification-icon.png');
 
   for (const variant of Object.keys(PIN_GLYPHS) as PinVariant[]) {
+    const { x, y, size } = getPinFrame(variant);
+    const svg = wrapInSvg(
+      size,
+      `<g transform="translate(${-x} ${-y})">${drawPinShapes(variant)}</g>`,
+    );
     for (const [suffix, scale] of Object.entries(PIN_SCALE_SUFFIXES)) {
-      await rasterizeSvg(drawPin(variant), PIN_CANVAS.size * scale).toFile(
-        `assets/pins/${variant}${suffix}.png`,
-      );
+      await rasterizeSvg(svg, size * scale).toFile(`assets/pins/${variant}${suffix}.png`);
     }
   }
 }

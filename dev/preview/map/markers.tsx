@@ -1,17 +1,19 @@
 import { View } from 'react-native';
 import type { NumberMarkerProps, PinMarkerProps } from '@/adapters';
 import { NumberBadge } from '@/adapters/native/map/NumberBadge';
-import { getPinZIndex, PIN_SIZE, PIN_TIP } from '@/adapters/native/map/pin-images';
+import { getPinZIndex } from '@/adapters/native/map/pin-images';
 import { Pin } from '@/components/artwork/Pin';
+import { PIN_CANVAS } from '@/components/artwork/pin-svg';
 import { DomMarker } from './DomMarker';
 
 const TARGET_SIZE = 44;
 
 export function PinMarker({ variant, ...markerProps }: PinMarkerProps) {
   const imageStyle = {
-    ...PIN_SIZE,
-    left: TARGET_SIZE / 2 - PIN_TIP.x,
-    top: TARGET_SIZE - PIN_TIP.y,
+    width: PIN_CANVAS.size,
+    height: PIN_CANVAS.size,
+    left: TARGET_SIZE / 2 - PIN_CANVAS.tipX,
+    top: TARGET_SIZE - PIN_CANVAS.tipY,
   };
   return (
     <DomMarker
@@ -22,7 +24,7 @@ export function PinMarker({ variant, ...markerProps }: PinMarkerProps) {
     >
       <View style={{ width: TARGET_SIZE, height: TARGET_SIZE }}>
         <View aria-hidden pointerEvents="none" style={imageStyle}>
-          <Pin variant={variant} size={PIN_SIZE.width} />
+          <Pin variant={variant} />
         </View>
       </View>
     </DomMarker>

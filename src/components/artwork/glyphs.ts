@@ -1,7 +1,7 @@
 // SVG markup in a 24 x 24 box, shared by the components and by scripts/render-artwork.ts.
 // drawGlyph supplies the fill and replaces `currentColor`.
 
-export const GLYPHS = {
+const GLYPHS = {
   paw: `
     <ellipse cx="3.9" cy="10.9" rx="2.3" ry="3" transform="rotate(-22 3.9 10.9)"/>
     <ellipse cx="8.8" cy="5.9" rx="2.45" ry="3.3" transform="rotate(-9 8.8 5.9)"/>

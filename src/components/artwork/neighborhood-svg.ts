@@ -1,6 +1,7 @@
+import type { PinVariant } from '@/adapters';
 import { WHITE, type Theme } from '@/theme/tokens';
 
-import { drawPinShapes, PIN_CANVAS, type PinVariant } from './pin-svg';
+import { drawPinShapes, PIN_CANVAS } from './pin-svg';
 
 /** Side of the square that the drawings centre on. Streets and water extend past it. */
 export const NEIGHBORHOOD_SIZE = 320;

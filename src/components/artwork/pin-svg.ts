@@ -1,3 +1,4 @@
+import type { PinVariant } from '@/adapters';
 import { lightTheme, WHITE } from '@/theme/tokens';
 
 import { drawGlyph, wrapInSvg, type GlyphName } from './glyphs';
@@ -9,14 +10,17 @@ export const PIN_GLYPHS = {
   adoption: 'house',
   lost_pet: 'paw',
   helped: 'tick',
-} satisfies Record<string, GlyphName>;
-
-export type PinVariant = keyof typeof PIN_GLYPHS;
+} satisfies Record<PinVariant, GlyphName>;
 
 /** Every pin is drawn on the same square canvas, with its tip at the same point. */
 export const PIN_CANVAS = { size: 72, tipX: 36, tipY: 60 };
 
 const TIP_HEIGHT = 6;
+
+/** The square of `PIN_CANVAS` that holds the pin. A map marker's whole image takes taps. */
+export function getPinFrame(variant: PinVariant) {
+  return variant === 'emergency' ? { x: 4, y: 1, size: 64 } : { x: 14, y: 18, size: 44 };
+}
 
 /** Draws the pin's shapes in the coordinates of `PIN_CANVAS`. */
 export function drawPinShapes(variant: PinVariant): string {

@@ -2,7 +2,9 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { MapAdapter } from '../../map.types';
 import { MapView } from './MapView';
-import { NumberMarker, PinMarker, TrailLine } from './markers';
+import { NumberMarker } from './NumberMarker';
+import { PinMarker } from './PinMarker';
+import { TrailLine } from './TrailLine';
 
 export function createMap(): MapAdapter {
   // app.config.ts records which platforms were built with a key.

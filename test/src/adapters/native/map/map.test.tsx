@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
-import { PIN_CANVAS } from '@/components/artwork/pin-svg';
+import { Image, Platform } from 'react-native';
+import sharp from 'sharp';
 import { createMap } from '@/adapters/native/map/index';
-import { PIN_SIZE } from '@/adapters/native/map/pin-images';
+import { PIN_IMAGES } from '@/adapters/native/map/pin-images';
+import { VIEW_TRACKING_DURATION_MS } from '@/adapters/native/map/ViewMarker';
 
 const mockHandle = {
   animateCamera: jest.fn(),
@@ -38,6 +39,14 @@ function mockBoundaries(west, south, east, north) {
     southWest: { latitude: south, longitude: west },
     northEast: { latitude: north, longitude: east },
   });
+}
+
+/** The lowest opaque pixel, in fractions of the image's size. */
+async function findTip(imagePath) {
+  const alpha = sharp(imagePath).extractChannel('alpha').raw();
+  const { data, info } = await alpha.toBuffer({ resolveWithObject: true });
+  const index = data.lastIndexOf(255);
+  return { x: (index % info.width) / info.width, y: Math.floor(index / info.width) / info.height };
 }
 
 describe('createMap', () => {
@@ -94,21 +103,26 @@ describe('markers', () => {
     expect(screen.getByLabelText('Health')).toHaveProp('title', 'Health');
   });
 
-  it("passes a pin's artwork as icon on iOS and as image on Android", () => {
+  it("passes a pin's artwork as a child on iOS and as image on Android", () => {
     render(<PinMarker coordinate={COORDINATE} variant="health" label="Health" />);
-    const { props } = screen.getByLabelText('Health');
-    const expectedName = Platform.OS === 'ios' ? 'icon' : 'image';
-    expect(['icon', 'image'].filter((name) => props[name])).toEqual([expectedName]);
+    const { icon, image } = screen.getByLabelText('Health').props;
+    const child = screen.UNSAFE_queryByType(Image)?.props.source;
+    expect({ icon, image, child }).toEqual({
+      [Platform.OS === 'ios' ? 'child' : 'image']: PIN_IMAGES.health,
+    });
   });
 
-  it("anchors a pin at the artwork's tip", () => {
-    render(<PinMarker coordinate={COORDINATE} variant="health" label="Health" />);
-    const { anchor } = screen.getByLabelText('Health').props;
-    expect([anchor.x * PIN_SIZE.width, anchor.y * PIN_SIZE.height]).toEqual([
-      PIN_CANVAS.tipX,
-      PIN_CANVAS.tipY,
-    ]);
-  });
+  it.each(Object.keys(PIN_IMAGES))(
+    'anchors the %s pin at the tip in its image',
+    async (variant) => {
+      render(<PinMarker coordinate={COORDINATE} variant={variant} label="Pin" />);
+      const { anchor } = screen.getByLabelText('Pin').props;
+
+      const tip = await findTip(`assets/pins/${variant}@3x.png`);
+
+      expect(anchor).toEqual({ x: expect.closeTo(tip.x, 1), y: expect.closeTo(tip.y, 1) });
+    },
+  );
 
   it('closes the callout that a press opens', () => {
     render(<PinMarker coordinate={COORDINATE} variant="health" label="Health" />);
@@ -131,5 +145,51 @@ describe('markers', () => {
       <NumberMarker coordinate={COORDINATE} variant="cluster" value={12_400} label="Cluster" />,
     );
     expect(screen.getByText('12k')).toBeOnTheScreen();
+  });
+});
+
+describe('view tracking', () => {
+  const isTracked = () => screen.getByLabelText('Marker').props.tracksViewChanges !== false;
+  const waitForDrawing = () => act(() => jest.advanceTimersByTime(VIEW_TRACKING_DURATION_MS));
+  const createPin = (variant) => (
+    <PinMarker coordinate={COORDINATE} variant={variant} label="Marker" />
+  );
+  const createCluster = (value) => (
+    <NumberMarker coordinate={COORDINATE} variant="cluster" value={value} label="Marker" />
+  );
+
+  function loadPinImage() {
+    for (const image of screen.UNSAFE_queryAllByType(Image)) fireEvent(image, 'load');
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("continues until a pin's image has loaded", () => {
+    render(createPin('health'));
+    waitForDrawing();
+    expect(isTracked()).toBe(true);
+  });
+
+  it("stops on iOS only, once a pin's image is drawn", () => {
+    render(createPin('health'));
+    loadPinImage();
+    waitForDrawing();
+    expect(isTracked()).toBe(Platform.OS !== 'ios');
+  });
+
+  it('resumes when an open pin becomes helped', () => {
+    render(createPin('health'));
+    loadPinImage();
+    waitForDrawing();
+    screen.rerender(createPin('helped'));
+    expect(isTracked()).toBe(true);
+  });
+
+  it("resumes when a cluster's count changes", () => {
+    render(createCluster(5));
+    waitForDrawing();
+    screen.rerender(createCluster(6));
+    expect(isTracked()).toBe(true);
   });
 });
