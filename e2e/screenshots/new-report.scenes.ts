@@ -125,6 +125,11 @@ scene('new report without the location permission', async ({ api, openPhone, cap
   await prepareReport(phone.page, { need: 'adoption' });
   await phone.page.getByLabel(t('compose:location.map')).click();
   await capture(phone, 'new-report-location-denied');
+
+  await getButton(phone.page, t('compose:location.arrows.show')).click();
+  const steps = phone.page.getByLabel(t('compose:location.arrows.step'));
+  await steps.scrollIntoViewIfNeeded();
+  await capture(phone, 'new-report-location-arrows');
 });
 
 scene('new report without a map', async ({ api, openPhone, capture }) => {

@@ -2,6 +2,9 @@ import type { MapCamera, MapViewport } from '@/adapters';
 import type { Coordinate } from '@/types/geo.types';
 import { normalizeCoordinate, normalizeLongitude } from './geo';
 
+/** For a map that opens before any position is known. */
+export const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 2 };
+
 /** The world's width in points at zoom level 0. */
 const WORLD_SIZE_POINTS = 256;
 const MAX_FIT_ZOOM = 16;

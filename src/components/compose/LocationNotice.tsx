@@ -21,9 +21,10 @@ export function LocationNotice({ pin, onLocate }: LocationNoticeProps) {
   const { t } = useTranslation('compose');
   const { isAvailable: hasMap } = useAdapters().map;
   const currentPosition = useCurrentPosition();
-  const { position, fixStatus } = pin;
+  const { position, fixStatus, isFixRequested } = pin;
 
   if (typeof position?.accuracyMeters !== 'number') {
+    if (position && !isFixRequested) return null;
     // The notice stays after a manual pin, so the map does not shift under the user's finger.
     if (fixStatus === 'locating' || (fixStatus === 'found' && position)) return null;
     const cause = fixStatus === 'found' ? 'timeout' : fixStatus;

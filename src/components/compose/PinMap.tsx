@@ -1,21 +1,23 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAdapters, type MapCamera, type MapViewHandle, type PinVariant } from '@/adapters';
-import { Icon, IconButton, Text } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import type { DraftPin } from '@/hooks/compose/useDraftPin';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { usePreferences } from '@/stores/preferences.store';
-import { shadows, useTheme } from '@/theme';
 import type { Coordinate } from '@/types/geo.types';
 import { mergeClassNames } from '@/utils/class-names';
+import { WORLD_CAMERA } from '@/utils/map-camera';
+
+import { PinArrows } from './PinArrows';
+import { PinStatus } from './PinStatus';
 
 const STREET_ZOOM = 17;
 const DISTRICT_ZOOM = 15;
-const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 1 };
 
 interface PinMapProps {
   pin: DraftPin;
@@ -47,14 +49,20 @@ export function PinMap({
   const isLargeText = useIsLargeText();
   const { position, movePin } = pin;
   const mapRef = useRef<MapViewHandle>(null);
-  const [initialCamera] = useState(() =>
-    createInitialCamera(position, currentPosition ?? fallbackCenter ?? city),
-  );
+  const area = currentPosition ?? fallbackCenter ?? city;
+  const [initialCamera] = useState(() => createInitialCamera(position, area));
+  const [showsArrows, setShowsArrows] = useState(false);
+  const arrowsOrigin = position ?? area;
 
   // The camera follows a fix, and stays still while the user moves the pin.
   useEffect(() => {
     if (position && !position.isManual) mapRef.current?.moveCamera(position, STREET_ZOOM);
   }, [position]);
+
+  function moveByArrow(nextPosition: Coordinate): void {
+    movePin(nextPosition);
+    mapRef.current?.moveCamera(nextPosition);
+  }
 
   const status = <PinStatus pin={pin} text={statusText} />;
   return (
@@ -62,7 +70,8 @@ export function PinMap({
       {isLargeText && status}
       <View
         className={mergeClassNames(
-          'min-h-64 overflow-hidden rounded-card bg-surface',
+          'overflow-hidden rounded-card bg-surface',
+          showsArrows ? 'min-h-40' : 'min-h-64',
           !isCompact && 'grow',
         )}
       >
@@ -89,7 +98,15 @@ export function PinMap({
             {status}
           </View>
         )}
-        <View className="absolute bottom-3 right-3">
+        <View className="absolute bottom-3 right-3 flex-row gap-2">
+          {arrowsOrigin && (
+            <IconButton
+              variant={showsArrows ? 'primary' : 'floating'}
+              icon="move"
+              label={t(showsArrows ? 'location.arrows.hide' : 'location.arrows.show')}
+              onPress={() => setShowsArrows(!showsArrows)}
+            />
+          )}
           <IconButton
             variant="floating"
             icon="locate"
@@ -98,24 +115,7 @@ export function PinMap({
           />
         </View>
       </View>
+      {showsArrows && arrowsOrigin && <PinArrows origin={arrowsOrigin} onMove={moveByArrow} />}
     </>
-  );
-}
-
-function PinStatus({ pin, text }: { pin: DraftPin; text: string }) {
-  const { tones } = useTheme();
-  const hasFix = pin.position !== null && !pin.position.isManual;
-  return (
-    <View
-      className="min-h-9 max-w-full flex-row items-center gap-1.5 self-start rounded-card border border-border bg-card px-3 py-1.5"
-      style={{ boxShadow: shadows.floating }}
-    >
-      {pin.fixStatus === 'locating' ? (
-        <ActivityIndicator aria-hidden color={tones.primary.text} />
-      ) : (
-        <Icon name={hasFix ? 'locate' : 'hand-left'} size={16} tone="primary" />
-      )}
-      <Text variant="label">{text}</Text>
-    </View>
   );
 }

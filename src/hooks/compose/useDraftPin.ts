@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useLocationFix } from '@/hooks/useLocationFix';
@@ -16,6 +16,7 @@ export function useDraftPin(key: DraftKey, position: Draft['position'], keepsPos
   const { isGranted } = useLocationPermission();
   const trackedFix = useCurrentPosition();
   const isAwaitingFixRef = useRef(!keepsPosition);
+  const [isFixRequested, setIsFixRequested] = useState(!keepsPosition);
   const requestedAtRef = useRef(0);
   const hasPosition = position !== null;
 
@@ -54,10 +55,11 @@ export function useDraftPin(key: DraftKey, position: Draft['position'], keepsPos
 
   function locateDevice(): void {
     isAwaitingFixRef.current = true;
+    setIsFixRequested(true);
     refreshFix();
   }
 
-  return { position, fixStatus: fixState.status, movePin, locateDevice };
+  return { position, fixStatus: fixState.status, isFixRequested, movePin, locateDevice };
 }
 
 export type DraftPin = ReturnType<typeof useDraftPin>;

@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useAdapters, type MapCamera, type MapViewHandle, type MapViewport } from '@/adapters';
+import { useAdapters, type MapViewHandle, type MapViewport } from '@/adapters';
 import { usePreferences } from '@/stores/preferences.store';
 import type { Coordinate } from '@/types/geo.types';
 import { calculateDistanceMeters, createBoundingBox, roundCoordinate } from '@/utils/geo';
+import { WORLD_CAMERA } from '@/utils/map-camera';
 import { NEARBY_RADIUS_METERS, ORIGIN_STEP_DEGREES } from '@/utils/map-items';
 import { useCurrentPosition } from '../useCurrentPosition';
 
 const NEIGHBORHOOD_ZOOM = 15;
 const CITY_ZOOM = 13;
-const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 2 };
 /** The world view that precedes the first fix loads nothing, unless the user zooms in this far. */
 const MIN_FIRST_VIEWPORT_ZOOM = 5;
 

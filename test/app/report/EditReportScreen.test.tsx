@@ -8,8 +8,8 @@ import { enterText, pressControl, startFormTest } from '../../../dev/testing/ren
 const REPORT_POSITION = offsetCoordinate(DEMO_POSITION, 800);
 const NEW_DESCRIPTION = 'It moved to the doorway of number 12';
 
-async function openEditForm(fields = {}) {
-  const context = await startFormTest();
+async function openEditForm(fields = {}, deviceState = {}) {
+  const context = await startFormTest(deviceState);
   const { api, getRouteNames } = context;
   const photos = [createPhoto('first'), createPhoto('second')];
   const report = createReport({ ...REPORT_POSITION, photos, ...fields });
@@ -31,6 +31,14 @@ it("keeps the report's position instead of the device's", async () => {
   await enterText('Description', NEW_DESCRIPTION);
 
   expect(await saveForm()).toMatchObject({ description: NEW_DESCRIPTION, ...REPORT_POSITION });
+});
+
+it('does not ask for a pin when location is denied', async () => {
+  await openEditForm({}, { locationPermission: 'denied' });
+
+  await screen.findByText('Reported spot');
+
+  expect(screen.queryByText("Pawflare can't see your location.")).toBeNull();
 });
 
 it('sends the keys of the kept photos, then those of new uploads', async () => {

@@ -5,11 +5,12 @@ import { offsetCoordinate } from '@/utils/geo';
 import { DEMO_POSITION } from '../../../dev/fakes/fake-device';
 import { pressControl, reachLocationStep, startFormTest } from '../../../dev/testing/render-form';
 
+const CITY = { name: 'Montevideo', lat: -34.9, lng: -56.16 };
 const MANUAL_POSITION = offsetCoordinate(DEMO_POSITION, 300);
 
 async function openLocationStep(deviceState = {}) {
   const context = await startFormTest(deviceState);
-  updatePreferences({ city: { name: 'Montevideo', lat: -34.9, lng: -56.16 } });
+  updatePreferences({ city: CITY });
   jest.useFakeTimers({ advanceTimers: true });
   await context.openForm();
   await reachLocationStep();
@@ -40,6 +41,23 @@ it('sends the position to which the pin was dragged', async () => {
   await act(async () => fireEvent(screen.getByLabelText('Your pin'), 'dragEnd', MANUAL_POSITION));
 
   expect(await sendReport(api)).toMatchObject(MANUAL_POSITION);
+});
+
+it("places the pin with the arrows, starting from the chosen city's centre", async () => {
+  const { api } = await openLocationStep({ locationPermission: 'denied' });
+
+  await pressControl('Move the pin with arrows');
+  await pressControl(/^Move the pin .* north/);
+
+  expect(await sendReport(api)).toMatchObject(offsetCoordinate(CITY, 10));
+});
+
+it('places no pin by showing the arrows', async () => {
+  await openLocationStep({ locationPermission: 'denied' });
+
+  await pressControl('Move the pin with arrows');
+
+  expect(screen.getByText('No pin yet')).toBeOnTheScreen();
 });
 
 it('keeps a manual pin when the fix arrives later', async () => {
