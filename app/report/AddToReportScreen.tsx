@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +14,11 @@ import {
   QueryState,
   SkeletonList,
 } from '@/components/ui';
+import { useNoteSender } from '@/hooks/detail/useNoteSender';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useReport } from '@/hooks/useReport';
-import { requestApi } from '@/services/api';
-import { refreshChangedItem } from '@/services/detail.service';
 import { discardDraft } from '@/services/draft.service';
-import { queryKeys } from '@/services/query-keys';
 import { getDraft } from '@/stores/draft.store';
 import { showSnackbar } from '@/stores/overlay.store';
 import type { RootScreenProps } from '@/types/navigation.types';
@@ -33,18 +30,14 @@ export function AddToReportScreen({ navigation, route }: RootScreenProps<'AddToR
   const { reportId } = route.params;
   const query = useReport(reportId);
   const [draftValues] = useState(() => getDraft('report')?.values);
-  const [clientUuid] = useState(randomUUID);
+  const postNote = useNoteSender(reportId);
   const form = useForm({
     resolver: zodResolver(noteFieldsSchema),
     defaultValues: { note: draftValues?.description ?? '' },
   });
 
   const { submitForm, isSubmitting, error } = useFormSubmit(form, async ({ note }) => {
-    await requestApi('post', '/reports/{id}/notes', {
-      path: { id: reportId },
-      body: { client_uuid: clientUuid, body: note },
-    });
-    void refreshChangedItem(queryKeys.report(reportId));
+    await postNote(note);
     showSnackbar(t('nearby.noteAdded'));
     // The user may have returned to the draft during the request.
     if (!navigation.isFocused()) return;

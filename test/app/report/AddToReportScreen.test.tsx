@@ -128,3 +128,18 @@ it('invalidates the leaderboard, since a note earns a point', async () => {
 
   await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
 });
+
+it('uses a new client_uuid for a note that was changed after a lost response', async () => {
+  const { api, getRouteNames } = await openLocationStep();
+  await pressControl(/Open at 99 m/);
+  api.failNext('post', '/reports/{id}/notes', 'lost_response');
+  await pressControl('Add as a note');
+  await screen.findByText(/We could not reach Pawflare/);
+
+  await enterText('Your note', 'It has moved to the corner');
+  await pressControl('Add as a note');
+
+  await waitFor(() => expect(getRouteNames()).toContain('ReportDetail'));
+  const [first, second] = api.getRequests('post', '/reports/{id}/notes');
+  expect(second.body.client_uuid).not.toBe(first.body.client_uuid);
+});
