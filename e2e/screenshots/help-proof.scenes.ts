@@ -40,8 +40,11 @@ helpScene('verified help', async ({ openCamera, capture }) => {
   await waitForHeading(phone, t('helpProof:unsent.title'));
   await capture(phone, 'help-proof-unsent');
 
+  await getButton(phone.page, t('actions.close')).click();
+  await waitForHeading(phone, t('helpProof:unsent.leave.title'));
+  await capture(phone, 'help-proof-leave');
+
   await phone.setDevice({ isOnline: true });
-  await getButton(phone.page, t('actions.retry')).click();
   await expect(phone.page.getByRole('timer')).toBeVisible();
   await capture(phone, 'help-proof-verified');
 });

@@ -14,10 +14,10 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before the screen is removed while `hasUnsavedChanges` is true. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, confirmRemoval = confirmDiscard): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (await confirmRemoval()) navigation.dispatch(data.action);
   });
 }

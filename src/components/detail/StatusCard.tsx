@@ -12,7 +12,7 @@ interface StatusCardProps {
   icon: IconName;
   tone: Tone;
   title: string;
-  message: ReactNode;
+  message?: string;
   /** Goes under the message. */
   children?: ReactNode;
 }
@@ -31,7 +31,7 @@ export function StatusCard({ icon, tone, title, message, children }: StatusCardP
       <IconCircle isSolid icon={icon} tone={tone} />
       <View className="shrink justify-center gap-0.5">
         <Text variant="subheading">{title}</Text>
-        <Text variant="caption">{message}</Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
         {children}
       </View>
     </View>

@@ -63,7 +63,7 @@ export function CameraLayout({ camera, step, isAiming, children }: CameraLayoutP
         style={{ marginTop: -radii.sheet }}
       >
         <SheetHandle />
-        <ScrollView key={step} alwaysBounceVertical={false} className="grow-0">
+        <ScrollView key={step} tabIndex={0} alwaysBounceVertical={false} className="grow-0">
           <View className="gap-3.5 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
             {children}
             {isLargeText && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Countdown, Icon, Text } from '@/components/ui';
@@ -26,25 +26,24 @@ export function ClaimOutcomeView({
   const mapAction = { label: t('report:backToMap'), onPress: returnToMap };
 
   if (outcome.kind === 'approved') {
-    const countdown = report.status === 'helped' && report.expires_at !== null && (
-      <Trans
-        t={t}
-        i18nKey="verified.countdown"
-        components={{ timer: <Countdown endsAt={report.expires_at} variant="subheading" /> }}
-      />
-    );
     return (
       <OutcomeLayout
         icon="checkmark"
         tone="helped"
         title={t('verified.title', { name: firstName })}
-        message={
-          <>
-            {t('verified.told', { name })} {countdown}
-          </>
-        }
+        message={t('verified.told', { name })}
         action={mapAction}
       >
+        {report.status === 'helped' && report.helped_at && report.expires_at && (
+          <Countdown
+            variant="large"
+            tone="muted"
+            startsAt={report.helped_at}
+            endsAt={report.expires_at}
+            formatSentence={(time) => t('verified.countdown', { time })}
+            className="-mt-3 max-w-full text-center"
+          />
+        )}
         <PointsLabel text={t('report:points', { points: outcome.claim.points })} />
         <BadgeProgressList isEmergency={report.is_emergency} />
       </OutcomeLayout>

@@ -16,7 +16,7 @@ interface OutcomeLayoutProps {
   icon: IconName;
   tone: Tone;
   title: string;
-  message: ReactNode;
+  message: string;
   action: ButtonProps;
   /** Goes under the message. */
   children?: ReactNode;

@@ -6,6 +6,7 @@ import { Button, ErrorBanner, Text } from '@/components/ui';
 import { useCaptureBlocker, type CaptureBlocker } from '@/hooks/help-proof/useCaptureBlocker';
 import type { ClaimMutation } from '@/hooks/help-proof/useHelpClaim';
 import { useProofCamera } from '@/hooks/help-proof/useProofCamera';
+import { useUnsentProof } from '@/hooks/help-proof/useUnsentProof';
 import type { HelpClaim, ReportCard } from '@/types/api.types';
 import { isProofVerified, type HelpProof } from '@/utils/help-proof';
 
@@ -60,6 +61,8 @@ export function ProofCamera({ report, storedClaim, claimMutation }: ProofCameraP
   }
 
   const step = getStep();
+  const isVerified = step.name === 'sending' || step.name === 'unsent';
+  useUnsentProof({ isVerified, hasFailed: claimMutation.isError }, sendVerifiedClaim);
   const hasCamera = isCameraAllowed && cameraState !== 'failed';
   return (
     <CameraLayout

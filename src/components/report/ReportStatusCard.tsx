@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HiddenStatusCard } from '@/components/detail/HiddenStatusCard';
@@ -43,17 +43,17 @@ function HelpedStatusCard({ report, ownClaim }: ReportStatusCardProps) {
     return t('status.helpedBy', { name: report.helper.first_name });
   }
 
-  const message = endsAt ? (
-    <Trans
-      t={t}
-      i18nKey="status.countdown"
-      components={{ timer: <Countdown endsAt={endsAt} variant="label" /> }}
-    />
-  ) : (
-    t('status.deletion')
-  );
+  const message = endsAt ? undefined : t('status.deletion');
   return (
     <StatusCard icon="checkmark" tone="helped" title={getTitle()} message={message}>
+      {report.helped_at && endsAt && (
+        <Countdown
+          variant="caption"
+          startsAt={report.helped_at}
+          endsAt={endsAt}
+          formatSentence={(time) => t('status.countdown', { time })}
+        />
+      )}
       {isHelper && (
         <View className="mt-1.5 flex-row">
           <Tag

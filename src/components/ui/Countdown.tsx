@@ -5,19 +5,36 @@ import { formatCountdown } from '@/utils/format';
 
 import { Text, type TextProps } from './Text';
 
-/** Shows "14:52" until `endsAt`. Its spoken label changes once a minute and is never announced. */
-export function Countdown({ endsAt, ...textProps }: TextProps & { endsAt: string }) {
+interface CountdownProps extends TextProps {
+  startsAt: string;
+  endsAt: string;
+  formatSentence: (time: string) => string;
+}
+
+/**
+ * A sentence with the time left, such as "14:52". Its spoken label changes once a minute and is
+ * never announced. It must not be nested in a `Text`, where a phone ignores the label.
+ */
+export function Countdown({ startsAt, endsAt, formatSentence, ...textProps }: CountdownProps) {
   const { t } = useTranslation();
-  const remainingMs = Math.max(0, Date.parse(endsAt) - useServerTime(1000));
+  // The estimate of the server's time can be a few seconds before `startsAt`.
+  const now = Math.max(useServerTime(1000), Date.parse(startsAt));
+  const remainingMs = Math.max(0, Date.parse(endsAt) - now);
+  const time = formatCountdown(remainingMs);
+  const spokenTime = t('countdown.minutes', { count: Math.ceil(remainingMs / 60_000) });
+  const [textBefore, textAfter] = formatSentence(time).split(time);
+
   return (
-    <Text
-      role="timer"
-      aria-label={t('countdown.minutes', { count: Math.ceil(remainingMs / 60_000) })}
-      variant="strong"
-      style={{ fontVariant: ['tabular-nums'] }}
-      {...textProps}
-    >
-      {formatCountdown(remainingMs)}
+    <Text role="timer" aria-label={formatSentence(spokenTime)} {...textProps}>
+      {textBefore}
+      <Text
+        variant={textProps.variant}
+        className="font-bold"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {time}
+      </Text>
+      {textAfter}
     </Text>
   );
 }

@@ -15,11 +15,11 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-function renderHelpedReport() {
+function renderHelpedReport(helpedAt = Date.now()) {
   const report = createReport({
     status: 'helped',
-    helped_at: new Date().toISOString(),
-    expires_at: new Date(Date.now() + HELPED_WINDOW_MS).toISOString(),
+    helped_at: new Date(helpedAt).toISOString(),
+    expires_at: new Date(helpedAt + HELPED_WINDOW_MS).toISOString(),
   });
   render(<ReportStatusCard report={report} ownClaim={undefined} />);
 }
@@ -30,8 +30,14 @@ it('re-renders only the countdown on each tick', () => {
 
   act(() => jest.advanceTimersByTime(8000));
 
-  expect(screen.getByRole('timer')).toHaveTextContent('14:52');
+  expect(screen.getByRole('timer')).toHaveTextContent('Leaves the map in 14:52');
   expect(renderStatusCard).toHaveBeenCalledTimes(1);
+});
+
+it("starts at 15:00 when the phone's clock is behind", () => {
+  renderHelpedReport(Date.now() + 2000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('Leaves the map in 15:00');
 });
 
 it('replaces the countdown at its end without a request', () => {

@@ -87,14 +87,20 @@ describe('Photo', () => {
 
 describe('Countdown', () => {
   const renderCountdown = (durationMs) =>
-    renderElement(<Countdown endsAt={new Date(Date.now() + durationMs).toISOString()} />);
+    renderElement(
+      <Countdown
+        startsAt={new Date().toISOString()}
+        endsAt={new Date(Date.now() + durationMs).toISOString()}
+        formatSentence={(time) => `${time} left`}
+      />,
+    );
 
   it('keeps its spoken label while the seconds change', async () => {
     await renderCountdown(15 * 60_000);
 
     act(() => jest.advanceTimersByTime(8000));
 
-    expect(screen.getByLabelText('15 minutes')).toHaveTextContent('14:52');
+    expect(screen.getByLabelText('15 minutes left')).toHaveTextContent('14:52 left');
   });
 
   it('stops at zero', async () => {
