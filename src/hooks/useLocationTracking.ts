@@ -18,13 +18,17 @@ export function useLocationTracking(): void {
   const permission = useLocationStore((state) => state.permission);
 
   useEffect(() => {
-    async function readPermission() {
-      useLocationStore.setState({ permission: await location.getPermission() });
+    async function readSettings() {
+      const [permission, hasServicesEnabled] = await Promise.all([
+        location.getPermission(),
+        location.hasServicesEnabled(),
+      ]);
+      useLocationStore.setState({ permission, hasServicesEnabled });
     }
-    void readPermission();
-    // The user can change the permission in the system settings while the app is in the background.
+    void readSettings();
+    // The user can change both in the system settings while the app is in the background.
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void readPermission();
+      if (appState === 'active') void readSettings();
     });
     return () => subscription.remove();
   }, [location]);

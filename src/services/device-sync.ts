@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { getLanguage } from '@/locales/i18n';
 import { getDeviceIdentity } from '@/stores/device.store';
-import { useLocationStore } from '@/stores/location.store';
+import { isLocationOff, useLocationStore } from '@/stores/location.store';
 import { getPreferences, usePreferencesStore } from '@/stores/preferences.store';
 import type { PutDeviceRequest } from '@/types/api.types';
 import type { Coordinate } from '@/types/geo.types';
@@ -22,11 +22,9 @@ interface Registration {
   position: Coordinate | null;
 }
 
-/** The latest fix, or the chosen city's centre while location is not granted. */
 function getOwnPosition(): Coordinate | null {
-  const { permission, latestFix } = useLocationStore.getState();
-  if (permission === null) return null;
-  return permission.status === 'granted' ? latestFix : getPreferences().city;
+  const location = useLocationStore.getState();
+  return isLocationOff(location) ? getPreferences().city : location.latestFix;
 }
 
 function createRegistration(): Registration {

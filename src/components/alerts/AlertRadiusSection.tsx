@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, SegmentedControl, Text } from '@/components/ui';
-import { useLocationPermission } from '@/hooks/useLocationPermission';
+import { isLocationOff, useLocationStore } from '@/stores/location.store';
 import { ALERT_RADII_METERS, updatePreferences, usePreferences } from '@/stores/preferences.store';
 import { formatDistance } from '@/utils/format';
 
@@ -10,7 +10,7 @@ export function AlertRadiusSection() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const { alertRadiusMeters, city } = usePreferences();
-  const { permission, isGranted } = useLocationPermission();
+  const needsCity = useLocationStore(isLocationOff);
 
   return (
     <View className="gap-2">
@@ -23,7 +23,7 @@ export function AlertRadiusSection() {
         value={alertRadiusMeters}
         onValueChange={(value) => updatePreferences({ alertRadiusMeters: value })}
       />
-      {permission && !isGranted && (
+      {needsCity && (
         <Card className="p-1">
           <ListRow
             hasChevron

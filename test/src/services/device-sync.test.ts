@@ -9,6 +9,7 @@ import { DEMO_POSITION } from '../../../dev/fakes';
 import { startDeviceSync, useDeviceSyncStore } from '@/services/device-sync';
 
 const PATH = '/devices/{id}';
+const CITY = { name: 'İzmir', lat: 38.4, lng: 27.1 };
 
 let api, adapters, stop, stopSync;
 
@@ -17,7 +18,11 @@ beforeEach(async () => {
   const services = await startTestServices();
   ({ api, adapters, stop } = services);
   await services.signInAs();
-  useLocationStore.setState({ permission: { status: 'granted' }, latestFix: DEMO_POSITION });
+  useLocationStore.setState({
+    permission: { status: 'granted' },
+    hasServicesEnabled: true,
+    latestFix: DEMO_POSITION,
+  });
 });
 
 afterEach(async () => {
@@ -65,10 +70,26 @@ it("sends the chosen city's centre while location is denied", async () => {
 
   const { body } = await startSync({
     alertsOn: true,
-    city: { name: 'İzmir', lat: 38.4, lng: 27.1 },
+    city: CITY,
   });
 
   expect(body).toMatchObject({ lat: 38.4, lng: 27.1 });
+});
+
+it("sends the chosen city's centre while location is switched off", async () => {
+  useLocationStore.setState({ hasServicesEnabled: false, latestFix: null });
+
+  const { body } = await startSync({ alertsOn: true, city: CITY });
+
+  expect(body).toMatchObject({ lat: CITY.lat, lng: CITY.lng });
+});
+
+it("does not send the chosen city's centre while the first fix is pending", async () => {
+  useLocationStore.setState({ latestFix: null });
+
+  const { body } = await startSync({ alertsOn: true, city: CITY });
+
+  expect(body).not.toHaveProperty('lat');
 });
 
 it('sends the position after moving 251 m, and not after 249 m', async () => {
