@@ -1,7 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
+import { SnackbarClearance } from '@/components/layout/SnackbarClearance';
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { gradients } from '@/theme';
@@ -12,6 +20,9 @@ import { playHaptic } from '@/utils/feedback';
 type TabName = keyof TabParamList;
 
 const REPORT_BUTTON_SIZE = 64;
+const BUTTON_ORDER = ['Map', 'Help', 'Report', 'Leaderboard', 'Profile'];
+/** iOS has no trait for the `tab` role, so VoiceOver would name no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS = {
   Map: 'map',
@@ -20,13 +31,42 @@ const TAB_ICONS = {
   Profile: 'person',
 } as const;
 
+/** When large labels make the bar scroll, centres the button named `selectedName`. */
+function useCenteredButton(selectedName: string, windowWidth: number) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const selectedStart = BUTTON_ORDER.slice(0, BUTTON_ORDER.indexOf(selectedName)).reduce(
+    (sum, name) => sum + (widths[name] ?? 0),
+    0,
+  );
+  const offset = Math.max(0, selectedStart + ((widths[selectedName] ?? 0) - windowWidth) / 2);
+  // The scroll view clamps `x` to its content, and so stays still when everything fits.
+  useEffect(
+    () => scrollViewRef.current?.scrollTo({ x: offset, animated: false }),
+    [offset, widths],
+  );
+
+  const createLayoutHandler =
+    (name: string) =>
+    ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      setWidths((previous) => ({ ...previous, [name]: layout.width }));
+  return { scrollViewRef, createLayoutHandler };
+}
+
 /**
  * The bar extends 20 pt over the screen, transparent, because Android delivers no touch to the
  * part of a button that lies outside its parent.
  */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { width } = useWindowDimensions();
+  const selectedRoute = state.routes[state.index];
+  const { scrollViewRef, createLayoutHandler } = useCenteredButton(
+    selectedRoute?.name ?? 'Map',
+    width,
+  );
+  const [height, setHeight] = useState(0);
   // Equal sides centre the Report button. Larger labels widen them, and the bar then scrolls.
-  const sideWidth = (useWindowDimensions().width - REPORT_BUTTON_SIZE) / 2;
+  const sideWidth = (width - REPORT_BUTTON_SIZE) / 2;
 
   const renderTabs = (names: TabName[]) => (
     <View role="tablist" className="mt-5 flex-row" style={{ minWidth: sideWidth }}>
@@ -44,7 +84,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <TabButton
             key={name}
             name={name}
-            isSelected={route === state.routes[state.index]}
+            isSelected={route === selectedRoute}
+            onLayout={createLayoutHandler(name)}
             onPress={selectTab}
           />
         );
@@ -53,31 +94,45 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 
   return (
-    <View pointerEvents="box-none" className="-mt-5" style={{ paddingBottom: insets.bottom }}>
+    <View
+      pointerEvents="box-none"
+      className="-mt-5"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <SnackbarClearance height={height} />
       <View className="absolute inset-x-0 bottom-0 top-5 border-t border-border bg-background" />
-      <ScrollView horizontal alwaysBounceHorizontal={false}>
+      <ScrollView ref={scrollViewRef} horizontal alwaysBounceHorizontal={false}>
         {renderTabs(['Map', 'Help'])}
-        <ReportButton onPress={() => navigation.navigate('NewReport')} />
+        <ReportButton
+          onLayout={createLayoutHandler('Report')}
+          onPress={() => navigation.navigate('NewReport')}
+        />
         {renderTabs(['Leaderboard', 'Profile'])}
       </ScrollView>
     </View>
   );
 }
 
-interface TabButtonProps {
-  name: TabName;
-  isSelected: boolean;
+interface BarButtonProps {
   onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+interface TabButtonProps extends BarButtonProps {
+  name: TabName;
+  isSelected: boolean;
+}
+
+function TabButton({ name, isSelected, onPress, onLayout }: TabButtonProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const tone = isSelected ? 'primary' : 'muted';
   const icon = TAB_ICONS[name];
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
+      onLayout={onLayout}
       label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       onPress={onPress}
@@ -94,12 +149,13 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   );
 }
 
-function ReportButton({ onPress }: { onPress: () => void }) {
+function ReportButton({ onPress, onLayout }: BarButtonProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={t('tabs.Report')}
+      onLayout={onLayout}
       onPress={() => {
         playHaptic('selection');
         onPress();

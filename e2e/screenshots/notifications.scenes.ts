@@ -54,4 +54,10 @@ scene('alert preferences without permissions', async ({ api, openPhone, capture 
   });
   await openAlertPreferences(phone.page);
   await capture(phone, 'alerts-no-permissions');
+
+  const alertsSwitch = phone.page.getByRole('switch', { name: t('notifications:alerts.toggle') });
+  await alertsSwitch.click();
+  await alertsSwitch.click();
+  await expect(phone.page.getByText(t('notifications:alerts.permissionRefused'))).toBeVisible();
+  await capture(phone, 'alerts-permission-refused');
 });

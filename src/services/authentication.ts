@@ -1,3 +1,5 @@
+import { i18n } from '@/locales/i18n';
+import { showSnackbar } from '@/stores/overlay.store';
 import { setSessionUser, useSessionStore } from '@/stores/session.store';
 import type { Session } from '@/types/api.types';
 import { ApiError, hasErrorCode, toApiError } from '@/utils/api-error';
@@ -28,7 +30,9 @@ async function refreshTokens(session: ActiveSession): Promise<void> {
     await renewLocalSession(session, response);
   } catch (error) {
     if (toApiError(error).status !== 401) throw error;
-    if (session === getActiveSession()) await clearLocalSession();
+    if (session !== getActiveSession()) return;
+    showSnackbar(i18n.t('errors:session_ended'));
+    await clearLocalSession();
   } finally {
     session.pendingRefresh = null;
   }

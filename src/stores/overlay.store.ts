@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { IconName } from '@/types/icon.types';
+import { omitKey } from '@/utils/record';
 
 export interface ConfirmationOptions {
   title: string;
@@ -32,12 +33,14 @@ interface OverlayState {
   confirmation: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null;
   actionSheet: ActionSheetOptions | null;
   snackbar: (SnackbarOptions & { id: number }) | null;
+  bottomBarHeights: Record<string, number>;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   confirmation: null,
   actionSheet: null,
   snackbar: null,
+  bottomBarHeights: {},
 }));
 
 /** Shows a dialog and resolves with whether the user confirmed. A newer request cancels it. */
@@ -61,13 +64,14 @@ export function hideActionSheet(): void {
   useOverlayStore.setState({ actionSheet: null });
 }
 
-/** Cancels the confirmation and the action sheet. */
+/** Cancels the confirmation, the action sheet and a snackbar that offers an action. */
 export function closeDialogs(): void {
   resolveConfirmation(false);
   hideActionSheet();
+  if (useOverlayStore.getState().snackbar?.action) hideSnackbar();
 }
 
-/** Shows and announces `message`, replacing the current snackbar. */
+/** Shows and announces `message`, replacing the current snackbar. With `action`, it has no timeout. */
 export function showSnackbar(message: string, action?: SnackbarOptions['action']): void {
   useOverlayStore.setState(({ snackbar }) => ({
     snackbar: { message, action, id: (snackbar?.id ?? 0) + 1 },
@@ -76,4 +80,15 @@ export function showSnackbar(message: string, action?: SnackbarOptions['action']
 
 export function hideSnackbar(): void {
   useOverlayStore.setState({ snackbar: null });
+}
+
+/** Keeps the snackbar above a bar of `height` points until the returned function is called. */
+export function registerBottomBar(id: string, height: number): () => void {
+  useOverlayStore.setState(({ bottomBarHeights }) => ({
+    bottomBarHeights: { ...bottomBarHeights, [id]: height },
+  }));
+  return () =>
+    useOverlayStore.setState(({ bottomBarHeights }) => ({
+      bottomBarHeights: omitKey(bottomBarHeights, id),
+    }));
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
+import { requestApi } from '@/services/api';
 import { clearLocalSession } from '@/services/local-session';
 import { addOutboxItem, getUserOutboxItems } from '@/stores/outbox.store';
 import { requestConfirmation, showActionSheet } from '@/stores/overlay.store';
@@ -9,6 +11,8 @@ import { setSessionUser } from '@/stores/session.store';
 
 import { startTestServices } from '../../dev/fake-api/test-setup';
 import { App } from '../../app/App';
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const mockRenderMap = jest.fn();
 
@@ -57,7 +61,7 @@ it('opens the tabs for a stored session while the server is unreachable', async 
 
   await renderApp();
 
-  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Map', selected: true })).toBeOnTheScreen();
 });
 
 it('opens New Report from the tab bar', async () => {
@@ -72,12 +76,12 @@ it('opens New Report from the tab bar', async () => {
 it('replaces the tabs with the notice when the account is suspended', async () => {
   const user = await services.signInAs();
   await renderApp();
-  await screen.findByRole('tab', { name: 'Map' });
+  await screen.findByRole(TAB_ROLE, { name: 'Map' });
 
   await act(() => setSessionUser(Object.assign(user, { suspended: true })));
 
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Map' })).toBeNull();
 });
 
 it.each([
@@ -86,13 +90,25 @@ it.each([
 ])('closes an open %s when the session ends', async (_name, openDialog) => {
   await services.signInAs();
   await renderApp();
-  await screen.findByRole('tab', { name: 'Map' });
+  await screen.findByRole(TAB_ROLE, { name: 'Map' });
   act(() => void openDialog({ title: 'Bruno', message: '', confirmLabel: 'Block', actions: [] }));
   await screen.findByText('Bruno');
 
   await act(() => clearLocalSession());
 
   expect(screen.queryByText('Bruno')).toBeNull();
+});
+
+it('says why Sign in appears when the server ends the session', async () => {
+  await services.signInAs();
+  await renderApp();
+  await screen.findByRole(TAB_ROLE, { name: 'Map' });
+  services.api.state.userIdsByAccessToken.clear();
+  services.api.state.userIdsByRefreshToken.clear();
+
+  await act(() => requestApi('get', '/me').catch(() => undefined));
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });
 
 describe('after a screen throws', () => {
@@ -112,7 +128,7 @@ describe('after a screen throws', () => {
     const restartButton = await screen.findByRole('button', { name: 'Restart' });
     mockRenderMap.mockImplementation(() => null);
     fireEvent.press(restartButton);
-    await screen.findByRole('tab', { name: 'Map' });
+    await screen.findByRole(TAB_ROLE, { name: 'Map' });
   }
 
   it('hides the splash screen to show the notice', async () => {

@@ -1,14 +1,21 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Pressable, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Pressable, TextInput, View } from 'react-native';
 
 import { queryClient } from '@/services/query-client';
+import {
+  requestConfirmation,
+  showActionSheet,
+  showSnackbar,
+  useOverlayStore,
+} from '@/stores/overlay.store';
 import { updatePreferences } from '@/stores/preferences.store';
 
 import { createUser } from '../../dev/fake-api';
 import { startTestServices } from '../../dev/fake-api/test-setup';
 import { renderWithProviders } from '../../dev/testing/render';
+import { DESCRIPTION, enterText, pressControl } from '../../dev/testing/render-form';
 import { addSampleContent } from '../../dev/testing/sample-content';
 import { RootNavigator } from '../../app/navigation/RootNavigator';
 
@@ -60,6 +67,7 @@ let services;
 
 beforeEach(async () => {
   services = await startTestServices();
+  useOverlayStore.setState(useOverlayStore.getInitialState());
 });
 afterEach(() => services.stop());
 
@@ -124,6 +132,54 @@ it.each([...new Set(ROUTES.map(({ stage }) => stage))])(
     );
   },
 );
+
+it('labels every control on each later step of New Report', async () => {
+  await renderRoute({ stage: 'active', name: 'NewReport' });
+  await pressControl('Camera');
+  await pressControl('Next');
+  await screen.findByLabelText('Description');
+  expect(listUnlabelledElements()).toEqual([]);
+
+  await pressControl('Health', 'radio');
+  await enterText('Description', DESCRIPTION);
+  await pressControl('Next');
+  await pressControl('Move the pin with arrows');
+  expect(listUnlabelledElements()).toEqual([]);
+
+  await pressControl('Send');
+  await screen.findByText('Report sent');
+  expect(listUnlabelledElements()).toEqual([]);
+});
+
+const SAMPLE_ACTION = { label: 'Share', icon: 'share', onPress: jest.fn() };
+
+it.each([
+  [
+    'confirmation',
+    () => requestConfirmation({ title: 'Sample', message: '', confirmLabel: 'Yes' }),
+  ],
+  ['action sheet', () => showActionSheet({ title: 'Sample', actions: [SAMPLE_ACTION] })],
+  ['snackbar', () => showSnackbar('Sample', SAMPLE_ACTION)],
+])('labels every control of the %s', async (_name, openOverlay) => {
+  await renderWithProviders(<View />, services.adapters);
+
+  await act(async () => void openOverlay());
+
+  expect(screen.getByText('Sample')).toBeOnTheScreen();
+  expect(listUnlabelledElements()).toEqual([]);
+});
+
+it('announces nothing from a covered screen', async () => {
+  await renderRoute({ stage: 'active', name: 'BlockedUsers' });
+  await act(async () => navigationRef.navigate('EditName'));
+  jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  services.api.isReachable = false;
+
+  await act(() => queryClient.refetchQueries());
+
+  await screen.findByText(/Showing/, { includeHiddenElements: true });
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+});
 
 it('detects an unlabelled pressable, input and photo', async () => {
   await renderWithProviders(

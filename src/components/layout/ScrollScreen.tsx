@@ -14,13 +14,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/utils/class-names';
 
+import { SnackbarClearance } from './SnackbarClearance';
+
 /** Above this share of the window's height, a header or footer scrolls with the content. */
 const MAX_PINNED_HEIGHT_RATIO = 0.35;
 
-interface ScrollScreenProps extends Pick<
-  ScrollViewProps,
-  'refreshControl' | 'scrollEnabled' | 'onScroll' | 'scrollEventThrottle'
-> {
+interface ScrollScreenProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
   header?: ReactNode;
   /** Usually a `BottomBar`. It rises with the keyboard. */
   footer?: ReactNode;
@@ -90,6 +89,7 @@ export function ScrollScreen({
       {isFooterPinned && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>{measuredFooter}</KeyboardStickyView>
       )}
+      {isFooterPinned && footerHeight > 0 && <SnackbarClearance height={footerHeight} />}
     </View>
   );
 }
