@@ -1,12 +1,12 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { PHONE_VIEWPORT } from './open-phone';
+import { PHONE_VIEWPORT, SMALL_VIEWPORT } from './open-phone';
 import type { Phone } from './phone';
+import { listTextLayoutFaults } from './text-layout';
 import { SCENE_LANGUAGE } from './translation';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VARIANTS = [
   { name: 'light-390', colorScheme: 'light', viewport: PHONE_VIEWPORT },
   { name: 'dark-390', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
@@ -49,7 +49,7 @@ async function checkAccessibility({ page }: Phone, fileName: string): Promise<vo
   expect.soft(descriptions, `axe violations in ${fileName}`).toEqual([]);
 }
 
-/** Saves the current screen in each variant, and checks it with axe in each colour scheme. */
+/** Saves the current screen and checks its text layout in each variant; runs axe in each scheme. */
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
   const languageSuffix = SCENE_LANGUAGE === 'en' ? '' : `.${SCENE_LANGUAGE}`;
@@ -64,6 +64,7 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
     await page.setViewportSize(variant.viewport);
     await waitUntilSettled(phone);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+    expect.soft(await listTextLayoutFaults(page), `text layout in ${fileName}`).toEqual([]);
     if (!checkedSchemes.has(variant.colorScheme)) await checkAccessibility(phone, fileName);
     checkedSchemes.add(variant.colorScheme);
   }

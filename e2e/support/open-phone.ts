@@ -8,6 +8,7 @@ import type { TestApi } from './test-api';
 import type { TestUser } from './test-user';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 export interface PhoneOptions extends Partial<FakeDeviceState> {
   preferences?: Partial<Preferences>;
