@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Tag } from '@/components/ui';
 import type { Tone } from '@/theme';
-import type { LostPetCard, ReportCard } from '@/types/api.types';
+import type { LostPetCard, Need, ReportCard } from '@/types/api.types';
 import type { IconName } from '@/types/icon.types';
 
-type Need = ReportCard['need'];
 type Status = ReportCard['status'] | LostPetCard['status'] | 'found';
 
 export const NEED_ICONS: Record<Need, IconName> = {

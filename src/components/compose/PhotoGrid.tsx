@@ -22,7 +22,9 @@ export function PhotoGrid({ photos, isCompact }: { photos: DraftPhotos; isCompac
   function renderSlot(index: number, className: string) {
     const photo = items[index];
     if (photo)
-      return <PhotoTile key={photo.key} photo={photo} number={index + 1} className={className} />;
+      return (
+        <DraftPhotoTile key={photo.key} photo={photo} number={index + 1} className={className} />
+      );
     if (index < usedSlotCount) return <EncodingTile key={index} className={className} />;
     if (index === usedSlotCount) {
       // The wrapper keeps the tile's border and padding out of the row's width distribution.
@@ -45,7 +47,7 @@ export function PhotoGrid({ photos, isCompact }: { photos: DraftPhotos; isCompac
   );
 }
 
-function PhotoTile(props: { photo: DraftPhoto; number: number; className: string }) {
+function DraftPhotoTile(props: { photo: DraftPhoto; number: number; className: string }) {
   const { t } = useTranslation('compose');
   const { photo, number, className } = props;
   return (

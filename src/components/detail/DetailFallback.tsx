@@ -27,7 +27,7 @@ export function DetailFallback({ namespace, state, onRetry }: DetailFallbackProp
   if (!state.error) {
     return (
       <DetailLayout title={title} photos={undefined}>
-        <DetailSkeleton />
+        <ItemSkeleton />
       </DetailLayout>
     );
   }
@@ -46,7 +46,7 @@ export function DetailFallback({ namespace, state, onRetry }: DetailFallbackProp
   );
 }
 
-function DetailSkeleton() {
+function ItemSkeleton() {
   return (
     <SkeletonGroup className="gap-3">
       <View className="flex-row gap-2">

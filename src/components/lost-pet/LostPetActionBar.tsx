@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
-import { FooterButton } from '@/components/detail/FooterButton';
+import { ActionBarButton } from '@/components/detail/ActionBarButton';
 import { BottomBar } from '@/components/layout';
 import { ButtonRow } from '@/components/ui';
 import type { NoticeClosing } from '@/hooks/detail/useNoticeClosing';
@@ -46,21 +46,21 @@ export function LostPetActionBar({
   return (
     <BottomBar>
       <ButtonRow>
-        <FooterButton
+        <ActionBarButton
           variant="outline"
           icon="share-outline"
           label={t('common:actions.share')}
           onPress={shareNotice}
         />
         {isOwner ? (
-          <FooterButton
+          <ActionBarButton
             icon="checkmark-circle"
             label={t('close.action')}
             isLoading={closing.isPending}
             onPress={closing.openDialog}
           />
         ) : (
-          <FooterButton
+          <ActionBarButton
             icon="eye"
             label={t('iSawIt')}
             onPress={() => navigation.navigate('NewSighting', { lostPetId: lostPet.id })}

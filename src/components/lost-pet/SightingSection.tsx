@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FeedList } from '@/components/detail/FeedList';
-import { SectionHeading } from '@/components/detail/SectionHeading';
+import { DetailHeading } from '@/components/detail/DetailHeading';
 import { Text } from '@/components/ui';
 import { useSightings } from '@/hooks/detail/useFeed';
 import { useServerTime } from '@/hooks/useServerTime';
@@ -30,13 +30,13 @@ export function SightingSection({ lostPet, isOwner }: { lostPet: LostPetCard; is
       <SightingTrail lostPet={lostPet} sightings={sightings ?? []} />
       {(isOwner || count > 0) && (
         <View className="gap-3">
-          <SectionHeading title={getTitle()}>
+          <DetailHeading title={getTitle()}>
             <Text variant="caption" tone="muted">
               {isOwner
                 ? t('sightings.private')
                 : t('sightings.shared', { name: lostPet.owner.first_name })}
             </Text>
-          </SectionHeading>
+          </DetailHeading>
           <FeedList
             feed={{ ...feed, items: sightings }}
             emptyMessage={

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FeedList } from '@/components/detail/FeedList';
 import { FeedRow } from '@/components/detail/FeedRow';
 import { MenuButton } from '@/components/detail/MenuButton';
-import { SectionHeading } from '@/components/detail/SectionHeading';
+import { DetailHeading } from '@/components/detail/DetailHeading';
 import { Avatar, Button } from '@/components/ui';
 import { useNotes } from '@/hooks/detail/useFeed';
 import { useItemMutation } from '@/hooks/detail/useItemMutation';
@@ -28,9 +28,9 @@ export function NoteSection({ report, details }: { report: ReportCard; details?:
 
   return (
     <View className="gap-3">
-      <SectionHeading title={t('notes.title')}>
+      <DetailHeading title={t('notes.title')}>
         {acceptsNotes && details?.is_following && <MuteButton report={details} />}
-      </SectionHeading>
+      </DetailHeading>
       {acceptsNotes && <NoteComposer reportId={report.id} />}
       <FeedList
         feed={feed}

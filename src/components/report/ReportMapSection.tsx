@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import { DetailMap } from '@/components/detail/DetailMap';
-import { SectionHeading } from '@/components/detail/SectionHeading';
+import { DetailHeading } from '@/components/detail/DetailHeading';
 import type { ReportCard } from '@/types/api.types';
 import { getPinVariant } from '@/utils/map-pins';
 
@@ -17,7 +17,7 @@ export function ReportMapSection({ report }: { report: ReportCard }) {
   const variant = getPinVariant({ id, kind, lat, lng, need, is_emergency, expires_at, status });
   return (
     <View className="gap-3">
-      <SectionHeading title={t('location')} />
+      <DetailHeading title={t('location')} />
       <DetailMap label={t('mapLabel')} coordinates={[report]}>
         <map.PinMarker coordinate={report} variant={variant} label={t('pinLabel')} />
       </DetailMap>

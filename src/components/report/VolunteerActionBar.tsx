@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FooterButton } from '@/components/detail/FooterButton';
+import { ActionBarButton } from '@/components/detail/ActionBarButton';
 import { BottomBar } from '@/components/layout';
 import { ButtonRow } from '@/components/ui';
 import { useOpenDirections } from '@/hooks/useOpenDirections';
@@ -20,14 +20,14 @@ export function VolunteerActionBar({
   return (
     <BottomBar>
       <ButtonRow>
-        <FooterButton
+        <ActionBarButton
           variant="outline"
           icon="navigate"
           label={t('common:actions.directions')}
           onPress={() => openDirections(report)}
         />
         {canClaim && (
-          <FooterButton
+          <ActionBarButton
             icon="checkmark-circle"
             label={t('iHelped')}
             onPress={() => navigation.navigate('HelpProof', { reportId: report.id })}

@@ -16,10 +16,8 @@ export interface TouchableProps extends Pick<
   | 'role'
   | 'aria-checked'
   | 'aria-selected'
-  | 'aria-expanded'
   | 'aria-busy'
   | 'accessibilityHint'
-  | 'hitSlop'
   | 'onLayout'
   | 'testID'
 > {

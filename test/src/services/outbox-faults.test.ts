@@ -42,7 +42,7 @@ async function queueReport(options = {}) {
   api.isReachable = true;
 }
 
-it('fault 1: creates one report when the response is lost and the app retries', async () => {
+it('creates one report when the response is lost and the app retries', async () => {
   api.failNext('post', '/reports', 'lost_response');
   expect(await submitReport(adapters, { photoCount: 2 })).toEqual({ status: 'queued' });
 
@@ -52,7 +52,7 @@ it('fault 1: creates one report when the response is lost and the app retries', 
   expect(getUploadCount()).toBe(2);
 });
 
-it('fault 2: uploads only the remaining photos when killed after photo 1 of 3', async () => {
+it('uploads only the remaining photos when killed after photo 1 of 3', async () => {
   api.holdNext('post', '/media').release();
   const secondUpload = api.holdNext('post', '/media');
   const submission = submitReport(adapters, { photoCount: 3 });
@@ -68,7 +68,7 @@ it('fault 2: uploads only the remaining photos when killed after photo 1 of 3', 
   expect(api.state.uploads.size).toBe(3);
 });
 
-it('fault 3: uploads again when the server has deleted the unattached photos', async () => {
+it('uploads again when the server has deleted the unattached photos', async () => {
   api.failNext('post', '/reports', 'no_response');
   await submitReport(adapters, { photoCount: 2 });
   api.state.uploads.clear();
@@ -79,7 +79,7 @@ it('fault 3: uploads again when the server has deleted the unattached photos', a
   expect(getUploadCount()).toBe(4);
 });
 
-it('fault 4: sends after the document directory moves and the cache is cleared', async () => {
+it('sends after the document directory moves and the cache is cleared', async () => {
   await queueReport({ photoCount: 2 });
   adapters.photoFiles.documentDirectoryUri = 'file:///new-container/documents';
   adapters.photoFiles.temporaryFiles.clear();
@@ -90,7 +90,7 @@ it('fault 4: sends after the document directory moves and the cache is cleared',
   expectOneReport(2);
 });
 
-it('fault 5: sends only the second item when the first is discarded during its upload', async () => {
+it('sends only the second item when the first is discarded during its upload', async () => {
   await queueReport({ content: createReportContent('First report') });
   await queueReport({ content: createReportContent('Second report') });
   const uploads = [api.holdNext('post', '/media'), api.holdNext('post', '/media')];
@@ -105,7 +105,7 @@ it('fault 5: sends only the second item when the first is discarded during its u
   expect(api.state.reports[0].description).toBe('Second report');
 });
 
-it('fault 6: makes one create request when Send is tapped twice', async () => {
+it('makes one create request when Send is tapped twice', async () => {
   await addDraftPhotos('report', await pickPhotos(adapters, 1));
 
   const content = createReportContent();
@@ -115,7 +115,7 @@ it('fault 6: makes one create request when Send is tapped twice', async () => {
   expect(api.getRequests('post', '/reports')).toHaveLength(1);
 });
 
-it('fault 6: includes a photo that is still being encoded when Send is tapped', async () => {
+it('includes a photo that is still being encoded when Send is tapped', async () => {
   await addDraftPhotos('report', await pickPhotos(adapters, 1));
   const { encodeJpeg } = adapters.photoFiles;
   let finishEncoding;
@@ -131,7 +131,7 @@ it('fault 6: includes a photo that is still being encoded when Send is tapped', 
   expectOneReport(2);
 });
 
-it('fault 7: sends after an expired access token, a 429 and a 503', async () => {
+it('sends after an expired access token, a 429 and a 503', async () => {
   await queueReport();
   api.state.userIdsByAccessToken.clear();
   api.failNext('post', '/reports', new FakeProblem(429, 'rate_limited', 120));
@@ -147,7 +147,7 @@ it('fault 7: sends after an expired access token, a 429 and a 503', async () => 
   expect(api.getRequests('post', '/reports')).toHaveLength(3);
 });
 
-it('fault 8: sends a queued report only when its own user signs in again', async () => {
+it('sends a queued report only when its own user signs in again', async () => {
   await queueReport();
   await signOut();
   await signInAs();
@@ -161,7 +161,7 @@ it('fault 8: sends a queued report only when its own user signs in again', async
   expectOneReport(1);
 });
 
-it('fault 8: does not continue an upload under the next account', async () => {
+it('does not continue an upload under the next account', async () => {
   const upload = api.holdNext('post', '/media');
   const submission = submitReport(adapters, { photoCount: 2 });
   await upload.arrived;
@@ -175,7 +175,7 @@ it('fault 8: does not continue an upload under the next account', async () => {
   expect(api.state.reports).toEqual([]);
 });
 
-it('fault 9: does not recreate a report that was deleted before the retry', async () => {
+it('does not recreate a report that was deleted before the retry', async () => {
   api.failNext('post', '/reports', 'lost_response');
   await submitReport(adapters);
   api.state.reports.length = 0;

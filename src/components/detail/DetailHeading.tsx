@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 
 /** `children` sit at the end of the row, and wrap below `title` when both do not fit. */
-export function SectionHeading({ title, children }: { title: string; children?: ReactNode }) {
+export function DetailHeading({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text role="heading" variant="subheading">
