@@ -7,6 +7,14 @@ export const MAX_PREPARED_STATEMENT_COUNT = 300;
 /** Put before a read whose best plan depends on its parameters; it is then not prepared. */
 export const PLAN_EACH_CALL = sql`/* unprepared */`;
 
+/**
+ * The right side of `column = …` for a list of ids. The subquery hides the list's length, from which
+ * PostgreSQL would conclude that planning each call of a short list pays off.
+ */
+export function matchAnyId(ids: readonly string[]) {
+  return sql<string>`ANY((SELECT ${ids}::uuid[])::uuid[])`;
+}
+
 const READ_STATEMENT = /^\s*(select|with)\b/i;
 
 /**

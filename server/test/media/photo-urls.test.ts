@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/clock.js';
-import { createPhotoUrl } from '../../src/modules/media/photo-urls.js';
+import { createPhotoUrls } from '../../src/modules/media/photo-urls.js';
 import { uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser } from '../support/test-user.js';
@@ -8,11 +8,8 @@ import { createTestUser } from '../support/test-user.js';
 const server = await startTestServer();
 
 async function createSignedUrl() {
-  return createPhotoUrl(
-    server.context,
-    await uploadPhoto(await createTestUser(server)),
-    'thumbnail',
-  );
+  const storageKey = await uploadPhoto(await createTestUser(server));
+  return createPhotoUrls(server.context, storageKey).thumbnail;
 }
 
 test('serves a JPEG without a token', async () => {
@@ -62,7 +59,7 @@ test('returns 404 once the file is deleted', async () => {
 test('starts with PUBLIC_URL when that is set', () => {
   const config = { ...server.context.config, publicUrl: 'https://api.example.com' };
 
-  const url = createPhotoUrl({ ...server.context, config }, 'key', 'full');
+  const url = createPhotoUrls({ ...server.context, config }, 'key').full;
 
   expect(url).toMatch(/^https:\/\/api\.example\.com\/media\/key\/full\?/);
 });

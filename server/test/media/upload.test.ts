@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createPhotoUrl } from '../../src/modules/media/photo-urls.js';
+import { createPhotoUrls } from '../../src/modules/media/photo-urls.js';
 import { createImage, createJpeg, postPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser } from '../support/test-user.js';
@@ -11,7 +11,7 @@ const upload = async (content) => postPhoto(await createTestUser(server), conten
 
 async function readStoredMetadata(content, variant = 'full') {
   const { body } = await upload(content);
-  const url = createPhotoUrl(server.context, body.storage_key, variant);
+  const url = createPhotoUrls(server.context, body.storage_key)[variant];
   return sharp((await server.anonymous.get(url).expect(200)).body).metadata();
 }
 

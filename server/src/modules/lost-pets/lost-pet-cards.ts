@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { paginateByTime } from '../../db/pagination.js';
+import { matchAnyId } from '../../db/prepared-pool.js';
 import { createPhotoResponse } from '../media/photo-urls.js';
 import { selectPhotos } from '../media/photos.service.js';
 import { isLostPetReadable, isSightingReadable } from '../visibility/visibility.js';
@@ -62,7 +63,7 @@ export async function listLostPetCards(
 ): Promise<LostPetCard[]> {
   if (ids.length === 0) return [];
   const rows = await selectReadableLostPets(context.database, viewerId)
-    .where('lost_pets.id', '=', sql<string>`ANY(${ids})`)
+    .where('lost_pets.id', '=', matchAnyId(ids))
     .execute();
   return rows.map((row) => createLostPetCard(context, row));
 }

@@ -7,14 +7,6 @@ const MAX_CELLS_PER_AXIS = 8;
 const MIN_CLUSTER_DISTANCE_CELLS = 0.5;
 /** About 1 m; bounds the cell indexes for a bbox without extent. */
 const MIN_CELL_SIZE_DEGREES = 2 ** -17;
-/** A bbox that is at least this wide holds enough items to repay several queries. */
-const MIN_SPLIT_WIDTH_DEGREES = 4;
-
-/** The longitudes from `startLng` up to, but excluding, `endLng`. */
-export interface Strip {
-  startLng: number;
-  endLng: number;
-}
 
 /** The items of one grid cell, of which emergencies form a separate group. */
 export interface CellGroup {
@@ -37,19 +29,6 @@ export function calculateCellSize({ west, south, east, north }: Bbox): number {
   const width = west <= east ? east - west : east - west + 360;
   const cellSize = Math.max(width, north - south) / MAX_CELLS_PER_AXIS;
   return 2 ** Math.ceil(Math.log2(Math.max(cellSize, MIN_CELL_SIZE_DEGREES)));
-}
-
-/**
- * Strips that can be grouped concurrently. PostgreSQL would use one process for the whole bbox,
- * because it cannot estimate how few groups the grid has.
- */
-export function splitIntoStrips({ west, east }: Bbox): Strip[] {
-  const width = east - west;
-  const edges = width < MIN_SPLIT_WIDTH_DEGREES ? [] : [west + width / 3, east - width / 3];
-  return [-Infinity, ...edges].map((startLng, index) => ({
-    startLng,
-    endLng: edges[index] ?? Infinity,
-  }));
 }
 
 function sumGroups(groups: CellGroup[], getValue: (group: CellGroup) => number): number {

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { formatTimestamp } from '../../db/timestamps.js';
 import { deriveHelpedExpiry, isLostPetOnMap, isReportOnMap } from '../visibility/visibility.js';
 import type { MapItemKind, Pin } from './map.schemas.js';
 
@@ -21,9 +22,7 @@ export const reportLayer: MapLayer = {
   maxMarkerCount: 150,
   selectRows: (now) => sql`
     SELECT id, 'report' AS kind, lat, lng, need, is_emergency, status::text,
-      CASE WHEN status = 'helped' THEN
-        to_char(${deriveHelpedExpiry()} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-      END AS expires_at,
+      CASE WHEN status = 'helped' THEN ${formatTimestamp(deriveHelpedExpiry())} END AS expires_at,
       owner_id, ${isReportOnMap(now)} AS is_on_map
     FROM reports`,
 };

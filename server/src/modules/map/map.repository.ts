@@ -6,9 +6,10 @@ import { PLAN_EACH_CALL } from '../../db/prepared-pool.js';
 import type { Need } from '../../http/common.schemas.js';
 import { isNotBlockedBy } from '../visibility/visibility.js';
 import { splitAtAntimeridian, type Bbox } from './bbox.js';
-import type { CellGroup, Strip } from './cluster-grid.js';
+import type { CellGroup } from './cluster-grid.js';
 import type { MapLayer } from './map-layers.js';
 import type { MapItemKind, MapItemList } from './map.schemas.js';
+import type { Strip } from './strips.js';
 
 export interface MapFilter {
   viewerId: string;
@@ -45,6 +46,13 @@ export function selectMatches(layer: MapLayer, filter: MapFilter, isInside = isI
         ${need ? sql`AND need = ${need}` : sql``}`,
   );
   return sql.join(scans, sql` UNION ALL `);
+}
+
+function selectStripMatches(layers: MapLayer[], filter: MapFilter, strip: Strip) {
+  const matches = layers.map((layer) => selectMatches(layer, filter, isInRanges));
+  return sql`
+    SELECT * FROM (${sql.join(matches, sql` UNION ALL `)}) AS match
+    WHERE lng >= ${strip.startLng} AND lng < ${strip.endLng}`;
 }
 
 async function serializePins(database: Database, matches: RawBuilder<unknown>, maxCount: number) {
@@ -99,11 +107,39 @@ export async function listCellGroups(
       floor((lat + 90) / ${cellSize}) AS row_index,
       ${IS_OPEN_EMERGENCY} AS is_emergency,
       count(*)::integer AS count, sum(lat) AS lat_sum, sum(lng) AS lng_sum
-    FROM (${selectMatches(layer, filter, isInRanges)}) AS match
-    WHERE lng >= ${strip.startLng} AND lng < ${strip.endLng}
+    FROM (${selectStripMatches([layer], filter, strip)}) AS match
     GROUP BY 1, 2, 3
   `.execute(database);
   return rows;
+}
+
+const TOTALS = sql<MapItemList['totals']>`json_build_object(
+  'open_count', count(*) FILTER (WHERE status = 'open'),
+  'emergency_count', count(*) FILTER (WHERE ${IS_OPEN_EMERGENCY}),
+  'helped_count', count(*) FILTER (WHERE status = 'helped'),
+  'lost_pet_count', count(*) FILTER (WHERE status = 'active'))`;
+
+function getOnlyRow<TRow>({ rows: [row] }: { rows: TRow[] }): TRow {
+  if (!row) throw new Error('a query without GROUP BY or FROM returned no row');
+  return row;
+}
+
+export async function countMatches(
+  database: Database,
+  layers: MapLayer[],
+  filter: MapFilter,
+  strip: Strip,
+) {
+  const result = await sql<{ totals: MapItemList['totals'] }>`
+    ${PLAN_EACH_CALL} SELECT ${TOTALS} AS totals
+    FROM (${selectStripMatches(layers, filter, strip)}) AS match
+  `.execute(database);
+  return getOnlyRow(result).totals;
+}
+
+export interface PagePosition {
+  origin: Coordinate;
+  lastKey: CursorKey | undefined;
 }
 
 export interface NearestItem {
@@ -124,29 +160,23 @@ export async function listNearestItems(
   database: Database,
   layers: MapLayer[],
   filter: MapFilter,
-  { origin, lastKey }: { origin: Coordinate; lastKey: CursorKey | undefined },
+  { origin, lastKey }: PagePosition,
 ) {
   const matches = sql.join(
     layers.map((layer) => selectMatches(layer, filter)),
     sql` UNION ALL `,
   );
-  const { rows } = await sql<{ totals: MapItemList['totals']; items: NearestItem[] }>`
+  const result = await sql<{ totals: MapItemList['totals']; items: NearestItem[] }>`
     WITH match AS (
       SELECT id, kind, status, is_emergency, ${calculateHaversine(origin)} AS haversine
       FROM (${matches}) AS item)
     SELECT
-      (SELECT json_build_object(
-        'open_count', count(*) FILTER (WHERE status = 'open'),
-        'emergency_count', count(*) FILTER (WHERE ${IS_OPEN_EMERGENCY}),
-        'helped_count', count(*) FILTER (WHERE status = 'helped'),
-        'lost_pet_count', count(*) FILTER (WHERE status = 'active')) FROM match) AS totals,
+      (SELECT ${TOTALS} FROM match) AS totals,
       to_json(ARRAY(
         SELECT json_build_object('id', id, 'kind', kind, 'haversine', haversine) FROM (
           SELECT * FROM match
           ${lastKey ? sql`WHERE (haversine, id) > (${lastKey[0]}, ${lastKey[1]})` : sql``}
           ORDER BY haversine, id LIMIT ${sql.lit(PAGE_SIZE + 1)}) AS nearest)) AS items
   `.execute(database);
-  const [row] = rows;
-  if (!row) throw new Error('a SELECT without FROM returned no row');
-  return row;
+  return getOnlyRow(result);
 }

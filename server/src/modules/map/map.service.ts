@@ -6,15 +6,12 @@ import { SerializedJson } from '../../http/route.js';
 import { listLostPetCards } from '../lost-pets/lost-pet-cards.js';
 import { listReportCards } from '../reports/report-cards.js';
 import type { Bbox } from './bbox.js';
-import { calculateCellSize, layOutClusters, splitIntoStrips } from './cluster-grid.js';
+import { calculateCellSize, layOutClusters } from './cluster-grid.js';
 import { lostPetLayer, reportLayer, type MapLayer } from './map-layers.js';
-import {
-  listCellGroups,
-  listNearestItems,
-  listPins,
-  listUnclusteredPins,
-} from './map.repository.js';
+import { listCellGroups, listPins, listUnclusteredPins } from './map.repository.js';
 import type { Cluster, MapItemKind, MapItemList } from './map.schemas.js';
+import { findNearestItems } from './nearest-items.js';
+import { listStrips } from './strips.js';
 
 interface MapQuery {
   bbox: Bbox;
@@ -37,8 +34,9 @@ export async function listMarkers(
   if (allPins.count <= layer.maxMarkerCount) return serializeMarkers(allPins.json, []);
 
   const cellSize = calculateCellSize(bbox);
+  const strips = await listStrips(database, bbox);
   const groupsByStrip = await Promise.all(
-    splitIntoStrips(bbox).map((strip) => listCellGroups(database, layer, filter, cellSize, strip)),
+    strips.map((strip) => listCellGroups(database, layer, filter, cellSize, strip)),
   );
   const layout = layOutClusters(groupsByStrip.flat(), cellSize, layer.maxMarkerCount);
   const clusters = layout.clusters.filter((cluster) => cluster.count > 1);
@@ -58,7 +56,7 @@ export async function listMapItems(
 ): Promise<MapItemList> {
   const { bbox, need, kind, cursor } = query;
   const layers = [reportLayer, lostPetLayer].filter((layer) => !kind || layer.kind === kind);
-  const { totals, items } = await listNearestItems(
+  const { totals, items } = await findNearestItems(
     context.database,
     layers,
     { viewerId, now: context.clock.now(), bbox, need },

@@ -11,31 +11,34 @@ export interface SignedPhotoRequest {
   expires: number;
 }
 
-function signPhotoRequest(context: AppContext, request: SignedPhotoRequest): string {
-  const value = `${request.storageKey}/${request.variant}/${request.expires}`;
-  return createSignature(context.config.jwtSecret, 'photo_url', value);
-}
-
-/** Expires in one to two hours. The URL is constant within an hour, so HTTP caches can reuse it. */
-export function createPhotoUrl(
+/** Each variant gets its own half of one MAC, since signing dominates the cost of a card list. */
+function signPhoto(
   context: AppContext,
   storageKey: string,
-  variant: PhotoVariant,
-): string {
+  expires: number,
+): Record<PhotoVariant, string> {
+  const mac = createSignature(context.config.jwtSecret, 'photo_url', `${storageKey}/${expires}`);
+  const middleIndex = Math.floor(mac.length / 2);
+  return { thumbnail: mac.slice(0, middleIndex), full: mac.slice(middleIndex) };
+}
+
+/** They expire in one to two hours, and are constant within an hour so that caches can reuse them. */
+export function createPhotoUrls(context: AppContext, storageKey: string) {
   const hourIndex = Math.floor(context.clock.now().getTime() / HOUR_MS);
   const expires = ((hourIndex + 2) * HOUR_MS) / SECOND_MS;
-  const signature = signPhotoRequest(context, { storageKey, variant, expires });
-  const path = `/media/${storageKey}/${variant}?expires=${expires}&signature=${signature}`;
-  return context.config.publicUrl + path;
+  const signatures = signPhoto(context, storageKey, expires);
+  const createUrl = (variant: PhotoVariant) =>
+    `${context.config.publicUrl}/media/${storageKey}/${variant}?expires=${expires}&signature=${signatures[variant]}`;
+  return { full: createUrl('full'), thumbnail: createUrl('thumbnail') };
 }
 
 export function isValidPhotoSignature(
   context: AppContext,
-  request: SignedPhotoRequest,
+  { storageKey, variant, expires }: SignedPhotoRequest,
   signature: string,
 ): boolean {
-  const isExpired = request.expires * SECOND_MS <= context.clock.now().getTime();
-  return !isExpired && isSameSignature(signature, signPhotoRequest(context, request));
+  const isExpired = expires * SECOND_MS <= context.clock.now().getTime();
+  return !isExpired && isSameSignature(signature, signPhoto(context, storageKey, expires)[variant]);
 }
 
 /** Call only for a viewer who may see the photo's parent: the URLs need no other credential. */
@@ -43,10 +46,11 @@ export function createPhotoResponse(
   context: AppContext,
   photo: { id: string; storage_key: string },
 ): Photo {
+  const urls = createPhotoUrls(context, photo.storage_key);
   return {
     id: photo.id,
     storage_key: photo.storage_key,
-    url: createPhotoUrl(context, photo.storage_key, 'full'),
-    thumbnail_url: createPhotoUrl(context, photo.storage_key, 'thumbnail'),
+    url: urls.full,
+    thumbnail_url: urls.thumbnail,
   };
 }

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
-import { addMilliseconds } from '../../clock.js';
 import type { AppContext } from '../../context.js';
+import { matchAnyId } from '../../db/prepared-pool.js';
+import { formatTimestamp } from '../../db/timestamps.js';
 import type { PublicUser } from '../../http/common.schemas.js';
 import { createPhotoResponse } from '../media/photo-urls.js';
 import { selectPhotos } from '../media/photos.service.js';
 import {
+  deriveHelpedExpiry,
   deriveReportStatus,
-  HELPED_WINDOW_MS,
   isNotBlockedBy,
   isNoteReadable,
   isReportReadable,
@@ -25,8 +26,12 @@ export function selectReportCards({ database, clock }: AppContext, viewerId: str
   return database
     .selectFrom('reports')
     .select(['id', 'need', 'description', 'is_emergency', 'lat', 'lng'])
-    .select(['observed_at', 'created_at', 'edited_at', 'helped_at'])
     .select([
+      formatTimestamp(sql`observed_at`).as('observed_at'),
+      formatTimestamp(sql`created_at`).as('created_at'),
+      formatTimestamp<string | null>(sql`edited_at`).as('edited_at'),
+      formatTimestamp<string | null>(sql`helped_at`).as('helped_at'),
+      formatTimestamp<string | null>(deriveHelpedExpiry()).as('expires_at'),
       deriveReportStatus(now).as('status'),
       selectPublicUser('reports.owner_id').as('owner'),
       selectPhotos('report').as('photos'),
@@ -48,7 +53,6 @@ export function selectReportCards({ database, clock }: AppContext, viewerId: str
 type ReportCardRow = Awaited<ReturnType<ReturnType<typeof selectReportCards>['execute']>>[number];
 
 export function createReportCard(context: AppContext, row: ReportCardRow): ReportCard {
-  const helpedAt = row.helped_at;
   return {
     kind: 'report',
     id: row.id,
@@ -63,14 +67,11 @@ export function createReportCard(context: AppContext, row: ReportCardRow): Repor
     note_count: row.note_count,
     responders: row.status === 'open' ? (row.responders ?? []) : [],
     helper: row.helper,
-    observed_at: row.observed_at.toISOString(),
-    created_at: row.created_at.toISOString(),
-    edited_at: row.edited_at?.toISOString() ?? null,
-    helped_at: helpedAt?.toISOString() ?? null,
-    expires_at:
-      row.status === 'helped' && helpedAt
-        ? addMilliseconds(helpedAt, HELPED_WINDOW_MS).toISOString()
-        : null,
+    observed_at: row.observed_at,
+    created_at: row.created_at,
+    edited_at: row.edited_at,
+    helped_at: row.helped_at,
+    expires_at: row.status === 'helped' ? row.expires_at : null,
   };
 }
 
@@ -82,7 +83,7 @@ export async function listReportCards(
 ): Promise<ReportCard[]> {
   if (reportIds.length === 0) return [];
   const rows = await selectReportCards(context, viewerId)
-    .where('id', '=', sql<string>`ANY(${reportIds})`)
+    .where('id', '=', matchAnyId(reportIds))
     .execute();
   return rows.map((row) => createReportCard(context, row));
 }
