@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { createRef } from 'react';
@@ -12,8 +13,10 @@ const mockHandle = {
   getCamera: async () => ({ center: { latitude: -17, longitude: 180 }, zoom: 6 }),
   getMapBoundaries: jest.fn(),
   hideCallout: jest.fn(),
+  setCamera: jest.fn(),
 };
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
@@ -30,8 +33,16 @@ const COORDINATE = { lat: 1, lng: 2 };
 
 function renderMapView() {
   const props = { ref: createRef(), onViewportChange: jest.fn(), onPress: jest.fn() };
-  render(<MapView label="Map" initialCamera={{ center: COORDINATE, zoom: 15 }} {...props} />);
-  return { ...props, nativeProps: screen.getByLabelText('Map').props };
+  const createView = () => (
+    <MapView label="Map" initialCamera={{ center: COORDINATE, zoom: 15 }} {...props} />
+  );
+  function setFocus(isFocused) {
+    useIsFocused.mockReturnValue(isFocused);
+    screen.rerender(createView());
+  }
+  useIsFocused.mockReturnValue(true);
+  render(createView());
+  return { ...props, setFocus, nativeProps: screen.getByLabelText('Map').props };
 }
 
 function mockBoundaries(west, south, east, north) {
@@ -81,7 +92,8 @@ describe('MapView', () => {
   });
 
   it('keeps the zoom level when moveCamera gets none', () => {
-    renderMapView().ref.current.moveCamera(COORDINATE);
+    const { ref } = renderMapView();
+    act(() => ref.current.moveCamera(COORDINATE));
     expect(mockHandle.animateCamera.mock.lastCall).toStrictEqual([
       { center: { latitude: 1, longitude: 2 } },
     ]);
@@ -94,6 +106,47 @@ describe('MapView', () => {
     const { nativeProps, onPress } = renderMapView();
     nativeProps.onPress({ nativeEvent: { action, coordinate: { latitude: 1, longitude: 2 } } });
     expect(onPress.mock.calls).toEqual(expectedCalls);
+  });
+});
+
+describe("MapView's camera", () => {
+  const isAndroid = Platform.OS === 'android';
+  const finishLoading = () => act(screen.getByLabelText('Map').props.onMapReady);
+  const listRestoredCameras = () => mockHandle.setCamera.mock.calls.map(([camera]) => camera);
+
+  beforeEach(() => {
+    mockBoundaries(0, 0, 1, 1);
+    mockHandle.setCamera.mockClear();
+  });
+
+  it('has no native view on Android while its screen is covered', () => {
+    renderMapView().setFocus(false);
+    expect(screen.queryAllByLabelText('Map')).toHaveLength(isAndroid ? 0 : 1);
+  });
+
+  it('repeats on Android a move that was requested while the screen was covered', async () => {
+    const { ref, setFocus } = renderMapView();
+    setFocus(false);
+    act(() => ref.current.moveCamera({ lat: 5, lng: 6 }, 13));
+    setFocus(true);
+
+    await finishLoading();
+
+    const expected = { center: { latitude: 5, longitude: 6 }, zoom: 13 };
+    expect(listRestoredCameras()).toMatchObject(isAndroid ? [expected] : []);
+  });
+
+  it('returns on Android to where the user had panned', async () => {
+    const { setFocus } = renderMapView();
+    await finishLoading();
+    await act(screen.getByLabelText('Map').props.onRegionChangeComplete);
+    setFocus(false);
+    setFocus(true);
+
+    await finishLoading();
+
+    const expected = await mockHandle.getCamera();
+    expect(listRestoredCameras().slice(1)).toMatchObject(isAndroid ? [expected] : []);
   });
 });
 
