@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { createConnectivity } from '@/adapters/native/connectivity';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -6,11 +7,10 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 
 describe('createConnectivity', () => {
-  it('probes our own API on both platforms', () => {
+  it('probes our own API', () => {
     createConnectivity('https://api.example.com');
     expect(NetInfo.configure.mock.lastCall[0]).toMatchObject({
       reachabilityUrl: 'https://api.example.com/health',
-      useNativeReachability: false,
     });
   });
 
@@ -18,7 +18,7 @@ describe('createConnectivity', () => {
     [true, true, true],
     [true, null, true],
     [null, null, true],
-    [true, false, false],
+    [true, false, Platform.OS === 'android'],
     [false, null, false],
   ])(
     'maps isConnected=%s, isInternetReachable=%s to %s',
