@@ -10,6 +10,9 @@ const BRAND_COLOR = '#047857';
 const LANGUAGES = ['en', 'es', 'tr'];
 const CAMERA_PURPOSE = englishPurposes.ios.NSCameraUsageDescription;
 const LOCATION_PURPOSE = englishPurposes.ios.NSLocationWhenInUseUsageDescription;
+// Never shown. App Store Connect requires a text for each protected API that a module links.
+const MOTION_PURPOSE = englishPurposes.ios.NSMotionUsageDescription;
+const PHOTOS_PURPOSE = englishPurposes.ios.NSPhotoLibraryUsageDescription;
 
 const config: ExpoConfig = {
   name: 'Pawflare',
@@ -56,7 +59,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-image-picker',
-      { cameraPermission: CAMERA_PURPOSE, photosPermission: false, microphonePermission: false },
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: PHOTOS_PURPOSE,
+        microphonePermission: false,
+      },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
@@ -65,7 +72,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],

@@ -4,7 +4,10 @@ const path = require('node:path');
 const { describe, expect, it } = require('@jest/globals');
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '..');
-const PURPOSE_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const REQUESTED_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+/** App Store Connect requires these for APIs that Expo's modules link and the app never calls. */
+const LINKED_API_KEYS = ['NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const PURPOSE_KEYS = [...REQUESTED_KEYS, ...LINKED_API_KEYS];
 
 /** Runs the config plugins and returns the resulting native files. */
 function introspectConfig(androidKey, iosKey) {
@@ -45,7 +48,7 @@ describe('app.config.ts with Maps keys', () => {
     ]);
   });
 
-  it('has purpose texts only for camera and foreground location on iOS', () => {
+  it('has purpose texts only for camera, foreground location and the linked APIs on iOS', () => {
     // expo-dev-client adds the local network text, and removes it again from a release build.
     const keys = Object.keys(infoPlist).filter(
       (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
