@@ -62,7 +62,7 @@ export function ProofCamera({ report, storedClaim, claimMutation }: ProofCameraP
 
   const step = getStep();
   const isVerified = step.name === 'sending' || step.name === 'unsent';
-  useUnsentProof({ isVerified, hasFailed: claimMutation.isError }, sendVerifiedClaim);
+  useUnsentProof({ isVerified, error: claimMutation.error }, sendVerifiedClaim);
   const hasCamera = isCameraAllowed && cameraState !== 'failed';
   return (
     <CameraLayout

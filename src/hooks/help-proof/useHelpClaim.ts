@@ -4,6 +4,7 @@ import { requestApi } from '@/services/api';
 import { refreshChangedItem } from '@/services/detail.service';
 import { queryKeys } from '@/services/query-keys';
 import type { ClaimMethod } from '@/types/api.types';
+import { isConnectionError } from '@/utils/api-error';
 import { playHaptic } from '@/utils/feedback';
 
 /** Sends only the method. Repeating a claim is safe: the server answers with the existing one. */
@@ -12,7 +13,9 @@ export function useHelpClaim(reportId: string) {
     mutationFn: (method: ClaimMethod) =>
       requestApi('post', '/claims', { body: { report_id: reportId, method } }),
     onSuccess: () => playHaptic('success'),
-    onError: () => playHaptic('refusal'),
+    onError(error) {
+      if (!isConnectionError(error)) playHaptic('refusal');
+    },
     // After a lost response, the refetched report shows that the claim was stored.
     onSettled: () => void refreshChangedItem(queryKeys.report(reportId)),
   });

@@ -3,8 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { i18n } from '@/locales/i18n';
 import { subscribeToResume } from '@/services/query-client';
 import { requestConfirmation, resolveConfirmation } from '@/stores/overlay.store';
+import { toApiError } from '@/utils/api-error';
+import { isRefusal } from '@/utils/outbox-rules';
 
 import { useDiscardGuard } from '../useDiscardGuard';
+
+export const PROOF_RETRY_DELAY_MS = 20_000;
 
 function confirmProofDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -16,17 +20,23 @@ function confirmProofDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before a verified proof is left behind, and resends a failed one on reconnect and foreground. */
+/** Asks before a verified proof is left behind, and resends it after a transient `error`. */
 export function useUnsentProof(
-  { isVerified, hasFailed }: { isVerified: boolean; hasFailed: boolean },
+  { isVerified, error }: { isVerified: boolean; error: unknown },
   sendClaim: () => void,
 ): void {
   useDiscardGuard(isVerified, confirmProofDiscard);
   // The question is obsolete once the claim has an outcome, which unmounts the caller.
   useEffect(() => (isVerified ? () => resolveConfirmation(false) : undefined), [isVerified]);
 
-  const resendClaim = useEffectEvent(() => {
-    if (isVerified && hasFailed) sendClaim();
-  });
-  useEffect(() => subscribeToResume(() => resendClaim()), []);
+  const resendClaim = useEffectEvent(sendClaim);
+  useEffect(() => {
+    if (!isVerified || !error || isRefusal(toApiError(error))) return;
+    const timer = setTimeout(() => resendClaim(), PROOF_RETRY_DELAY_MS);
+    const unsubscribe = subscribeToResume(() => resendClaim());
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isVerified, error]);
 }
