@@ -10,6 +10,7 @@ import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSystemLanguage } from '@/hooks/useSystemLanguage';
 import { queryClient } from '@/services/query-client';
+import { hideActionSnackbar } from '@/stores/overlay.store';
 import { useTheme } from '@/theme';
 import { createNavigationTheme } from '@/theme/navigation-theme';
 
@@ -38,7 +39,11 @@ function AppNavigation() {
   if (!isReady) return null;
 
   return (
-    <NavigationContainer theme={navigationTheme} onReady={SplashScreen.hide}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={SplashScreen.hide}
+      onStateChange={hideActionSnackbar}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

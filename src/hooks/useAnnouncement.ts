@@ -9,6 +9,9 @@ export function useAnnouncement(message: string | undefined): void {
   const navigation = use(NavigationContext);
   const isVisible = useEffectEvent(() => navigation?.isFocused() ?? true);
   useEffect(() => {
-    if (message && isVisible()) announceMessage(message);
+    // A screen that replaces its navigator's other screens gets the focus after its mount effects.
+    void Promise.resolve().then(() => {
+      if (message && isVisible()) announceMessage(message);
+    });
   }, [message]);
 }

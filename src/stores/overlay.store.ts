@@ -64,11 +64,10 @@ export function hideActionSheet(): void {
   useOverlayStore.setState({ actionSheet: null });
 }
 
-/** Cancels the confirmation, the action sheet and a snackbar that offers an action. */
+/** Cancels the confirmation and the action sheet. */
 export function closeDialogs(): void {
   resolveConfirmation(false);
   hideActionSheet();
-  if (useOverlayStore.getState().snackbar?.action) hideSnackbar();
 }
 
 /** Shows and announces `message`, replacing the current snackbar. With `action`, it has no timeout. */
@@ -80,6 +79,11 @@ export function showSnackbar(message: string, action?: SnackbarOptions['action']
 
 export function hideSnackbar(): void {
   useOverlayStore.setState({ snackbar: null });
+}
+
+/** Hides a snackbar that has an action, and therefore no timeout. */
+export function hideActionSnackbar(): void {
+  if (useOverlayStore.getState().snackbar?.action) hideSnackbar();
 }
 
 /** Keeps the snackbar above a bar of `height` points until the returned function is called. */

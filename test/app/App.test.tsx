@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { requestApi } from '@/services/api';
 import { clearLocalSession } from '@/services/local-session';
 import { addOutboxItem, getUserOutboxItems } from '@/stores/outbox.store';
-import { requestConfirmation, showActionSheet } from '@/stores/overlay.store';
+import { requestConfirmation, showActionSheet, showSnackbar } from '@/stores/overlay.store';
 import { updatePreferences } from '@/stores/preferences.store';
 import { setSessionUser } from '@/stores/session.store';
 
@@ -82,6 +82,32 @@ it('replaces the tabs with the notice when the account is suspended', async () =
 
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
   expect(screen.queryByRole(TAB_ROLE, { name: 'Map' })).toBeNull();
+});
+
+it('announces the screen that replaces the tabs', async () => {
+  const user = await services.signInAs();
+  await renderApp();
+  await screen.findByRole(TAB_ROLE, { name: 'Map' });
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await act(() => setSessionUser(Object.assign(user, { suspended: true })));
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Your account is suspended',
+    { queue: true },
+  );
+});
+
+it("removes a snackbar's action when another screen opens", async () => {
+  await services.signInAs();
+  await renderApp();
+  act(() => showSnackbar('Location is off', { label: 'Open settings', onPress: jest.fn() }));
+  await screen.findByText('Location is off');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Report' }));
+
+  await screen.findByText('Add photos');
+  expect(screen.queryByText('Location is off')).toBeNull();
 });
 
 it.each([

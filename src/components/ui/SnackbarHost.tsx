@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargestText, useIsLargeText } from '@/hooks/useIsLargeText';
 import { hideSnackbar, useOverlayStore, type SnackbarOptions } from '@/stores/overlay.store';
-import { radii } from '@/theme';
+import { darkTheme, lightTheme, radii, useTheme } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -54,7 +54,12 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
       wrapperStyle={{ paddingBottom: coveredHeight }}
       style={{ borderRadius: radii.control, marginHorizontal: 16 }}
     >
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight }}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+      >
         <Text variant={isLargestText ? 'caption' : 'body'} className="font-medium text-background">
           {message}
         </Text>
@@ -71,6 +76,8 @@ function ActiveSnackbar({ message, action }: SnackbarOptions) {
 
 function SnackbarButton({ label, onPress }: { label: string; onPress?: () => void }) {
   const isLargestText = useIsLargestText();
+  // The snackbar has the opposite scheme's background.
+  const { colors, tones } = useTheme().isDark ? lightTheme : darkTheme;
   return (
     <Touchable
       label={label}
@@ -80,7 +87,10 @@ function SnackbarButton({ label, onPress }: { label: string; onPress?: () => voi
       }}
       className="min-h-11 min-w-11 max-w-full justify-center rounded-xl px-2"
     >
-      <Text variant={isLargestText ? 'label' : 'strong'} className="text-background underline">
+      <Text
+        variant={isLargestText ? 'label' : 'strong'}
+        style={{ color: onPress ? tones.primary.text : colors.muted }}
+      >
         {label}
       </Text>
     </Touchable>

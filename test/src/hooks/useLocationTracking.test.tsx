@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { AdaptersContext } from '@/adapters';
-import { useLocationStore } from '@/stores/location.store';
+import { isLocationOff, useLocationStore } from '@/stores/location.store';
 import { createFakeAdapters, DEMO_POSITION } from '../../../dev/fakes';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
@@ -33,6 +33,14 @@ describe('useLocationTracking', () => {
     const { result } = await renderTracking({ locationPermission: 'undetermined' });
     expect(result.current.position).toBeNull();
   });
+
+  it.each([true, false])(
+    'with hasLocationServices=%s reports whether location is off',
+    async (hasLocationServices) => {
+      await renderTracking({ hasLocationServices, position: null });
+      expect(isLocationOff(useLocationStore.getState())).toBe(!hasLocationServices);
+    },
+  );
 
   it('starts when the permission is granted', async () => {
     const { result } = await renderTracking({ locationPermission: 'undetermined' });

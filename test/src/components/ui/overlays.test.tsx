@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, Modal, View } from 'react-native';
 
 import {
   requestConfirmation,
@@ -86,8 +86,8 @@ it('runs a sheet action after the sheet has closed', () => {
 });
 
 describe('showSnackbar', () => {
-  it('announces the message', () => {
-    act(() => showSnackbar('Report sent'));
+  it('announces the message', async () => {
+    await act(async () => showSnackbar('Report sent'));
 
     expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
       'Report sent',
@@ -113,11 +113,16 @@ describe('showSnackbar', () => {
     expect(onPress).not.toHaveBeenCalled();
   });
 
-  it('removes the message after its duration', () => {
+  it.each([
+    [1, 4000],
+    [2, 8000],
+  ])('at font scale %d removes the message after %d ms', (fontScale, durationMs) => {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
     act(() => showSnackbar('Report sent'));
+    act(() => jest.advanceTimersByTime(durationMs - 500));
     expect(screen.getByText('Report sent')).toBeOnTheScreen();
 
-    act(() => jest.advanceTimersByTime(9000));
+    act(() => jest.advanceTimersByTime(1000));
 
     expect(screen.queryByText('Report sent')).toBeNull();
   });
