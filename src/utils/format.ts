@@ -70,12 +70,14 @@ export function formatDate(date: DateInput): string {
 
 /** Formats as "9 Jan, 14:05". */
 export function formatDateTime(date: DateInput): string {
-  return new Date(date).toLocaleString(getLanguageTag(), {
+  const text = new Date(date).toLocaleString(getLanguageTag(), {
     day: 'numeric',
     month: 'short',
     hour: 'numeric',
     minute: '2-digit',
   });
+  // A line may break after the comma only, so that "AM" never stands alone.
+  return text.replace(/([^,]) /g, '$1\u00a0');
 }
 
 /** Formats as "14:52". A negative `durationMs` gives "0:00". */
