@@ -32,7 +32,7 @@ async function createItemEvents(
 
 /**
  * Keeps the items' rows unchanged until commit, and returns their ids. It skips a row that another
- * transaction is writing: waiting could deadlock, and that transaction publishes the pin itself.
+ * transaction is writing: waiting could deadlock, and if that one changes the pin, it publishes it.
  */
 async function tryLockItems(
   transaction: Database,
