@@ -102,6 +102,8 @@ test('a double tap zooms the photo viewer', async ({ api, openPhone }) => {
   const photo = page.getByRole('img', { name: 'Photo 1 of 1' });
   const { width, height } = page.viewportSize()!;
   await expect(photo).toBeVisible();
+  // The viewer has its final layout once the loaded photo has taken its own proportions.
+  await expect.poll(async () => (await photo.boundingBox())?.height).toBeLessThan(height);
 
   // The gesture's time limits run on the page's clock, which must not depend on the machine's speed.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
