@@ -15,7 +15,7 @@ import { updatePreferences } from '@/stores/preferences.store';
 import { createUser } from '../../dev/fake-api';
 import { startTestServices } from '../../dev/fake-api/test-setup';
 import { renderWithProviders } from '../../dev/testing/render';
-import { DESCRIPTION, enterText, pressControl } from '../../dev/testing/render-form';
+import { completeFieldsStep, pressControl } from '../../dev/testing/render-form';
 import { addSampleContent } from '../../dev/testing/sample-content';
 import { RootNavigator } from '../../app/navigation/RootNavigator';
 
@@ -133,22 +133,34 @@ it.each([...new Set(ROUTES.map(({ stage }) => stage))])(
   },
 );
 
-it('labels every control on each later step of New Report', async () => {
-  await renderRoute({ stage: 'active', name: 'NewReport' });
-  await pressControl('Camera');
-  await pressControl('Next');
-  await screen.findByLabelText('Description');
-  expect(listUnlabelledElements()).toEqual([]);
+describe('New Report after its first step', () => {
+  beforeEach(async () => {
+    await renderRoute({ stage: 'active', name: 'NewReport' });
+    await pressControl('Camera');
+  });
 
-  await pressControl('Health', 'radio');
-  await enterText('Description', DESCRIPTION);
-  await pressControl('Next');
-  await pressControl('Move the pin with arrows');
-  expect(listUnlabelledElements()).toEqual([]);
+  it('labels every control of the fields step', async () => {
+    await pressControl('Next');
+    await screen.findByLabelText('Description');
 
-  await pressControl('Send');
-  await screen.findByText('Report sent');
-  expect(listUnlabelledElements()).toEqual([]);
+    expect(listUnlabelledElements()).toEqual([]);
+  });
+
+  it('labels every control of the location step', async () => {
+    await completeFieldsStep();
+    await pressControl('Move the pin with arrows');
+
+    expect(listUnlabelledElements()).toEqual([]);
+  });
+
+  it('labels every control of the result', async () => {
+    await completeFieldsStep();
+    await screen.findByLabelText('Your pin');
+    await pressControl('Send');
+    await screen.findByText('Report sent');
+
+    expect(listUnlabelledElements()).toEqual([]);
+  });
 });
 
 const SAMPLE_ACTION = { label: 'Share', icon: 'share', onPress: jest.fn() };
